@@ -1,0 +1,93 @@
+import { z } from 'zod';
+
+import { countCharacters, nothing, storableString } from '../fields';
+import { LIMITS } from '../limits';
+import { SOCIAL_PROVIDERS } from '../vocabulary';
+import { Me } from './profiles';
+import type { RouteTable } from './route';
+
+const BAD_EMAIL = 'Enter an email address, like kim@example.com.';
+const email = z
+  .string(BAD_EMAIL)
+  .trim()
+  .toLowerCase()
+  .max(254, BAD_EMAIL)
+  .pipe(z.email(BAD_EMAIL));
+
+const password = storableString()
+  .refine(
+    (value) => countCharacters(value) >= LIMITS.password.min,
+    `A password has at least ${LIMITS.password.min} characters.`
+  )
+  .refine(
+    (value) => countCharacters(value) <= LIMITS.password.max,
+    `A password has at most ${LIMITS.password.max} characters.`
+  );
+
+const ticket = storableString().min(1).max(200);
+const code = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/, 'Enter the six digits from the email.');
+
+export const Credentials = z.object({ email, password });
+
+export const Login = z.object({ token: z.string(), user: Me });
+export type Login = z.infer<typeof Login>;
+
+export const accountRoutes = {
+  signUp: {
+    method: 'POST',
+    path: '/auth/signup',
+    summary: 'Start signing up. A code goes out by mail.',
+    access: 'guest',
+    rateLimit: 'mailedCodes',
+    input: Credentials,
+    output: z.object({ ticket: z.string() }),
+  },
+  verifySignUp: {
+    method: 'POST',
+    path: '/auth/verify',
+    summary: 'Finish signing up with the mailed code.',
+    access: 'guest',
+    rateLimit: 'signIn',
+    input: z.object({ ticket, code }),
+    output: Login,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in with email and password.',
+    access: 'guest',
+    rateLimit: 'signIn',
+    input: Credentials,
+    output: Login,
+  },
+  signInWithProvider: {
+    method: 'POST',
+    path: '/auth/social',
+    summary: 'Sign in or up with an Apple or Google identity token.',
+    access: 'guest',
+    rateLimit: 'signIn',
+    input: z.object({
+      provider: z.enum(SOCIAL_PROVIDERS),
+      idToken: z.string().min(1).max(8192),
+      nonce: storableString().min(1).max(200),
+    }),
+    output: Login,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'End this token and forget this phone’s push token.',
+    input: nothing,
+    output: nothing,
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/account',
+    summary: 'Erase my account.',
+    input: nothing,
+    output: nothing,
+  },
+} satisfies RouteTable;

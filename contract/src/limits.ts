@@ -1,0 +1,39 @@
+/** Text lengths count Unicode code points. */
+export const LIMITS = {
+  displayName: { min: 2, max: 30 },
+  password: { min: 8, max: 128 },
+  age: { min: 18, max: 120 },
+  goals: 3,
+  styles: 5,
+  bio: 300,
+  genderChangeDays: 30,
+
+  photos: 6,
+  photoBytes: 2 * 1024 * 1024,
+  photoEdge: 1600,
+
+  placeQuery: 100,
+  gymName: 100,
+  gymAddress: 200,
+  nearbyKm: 30,
+
+  discoverPage: 20,
+  skipDays: 14,
+
+  requestNote: 140,
+  requestsPerDay: 20,
+  requestDays: 14,
+  retryAfterDeclineDays: 30,
+  retryAfterLapseDays: 7,
+
+  message: 1000,
+
+  durationMin: { min: 15, max: 240 },
+  seriesWeeks: { min: 2, max: 26 },
+  workoutType: 40,
+  sessionNotes: 300,
+
+  reportText: 500,
+
+  jsonBodyBytes: 32 * 1024,
+} as const;

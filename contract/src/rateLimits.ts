@@ -1,0 +1,17 @@
+export interface RateLimit {
+  perAccount: number;
+  /** High enough for a gym full of members on one Wi-Fi. */
+  perAddress: number;
+  minutes: number;
+}
+
+export const RATE_LIMITS = {
+  signIn: { perAccount: 10, perAddress: 500, minutes: 15 },
+  mailedCodes: { perAccount: 6, perAddress: 300, minutes: 60 },
+  uploads: { perAccount: 60, perAddress: 2000, minutes: 60 },
+  addedGyms: { perAccount: 10, perAddress: 300, minutes: 1440 },
+  inviteCodes: { perAccount: 30, perAddress: 1000, minutes: 60 },
+  reports: { perAccount: 20, perAddress: 300, minutes: 1440 },
+} satisfies Record<string, RateLimit>;
+
+export type RateLimitName = keyof typeof RATE_LIMITS;

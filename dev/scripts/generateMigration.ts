@@ -1,0 +1,78 @@
+// Writes the migration that brings the schema in line with the entities.
+import { randomBytes } from 'node:crypto';
+import { appendFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { connectDatabase } from '@repfellow/server/db/dataSource';
+import { format, resolveConfig } from 'prettier';
+
+import { withClient, withDatabaseName } from '../src/server/database';
+import { DATABASE_URL, PROJECT_ROOT } from '../src/server/environment';
+
+const title = process.argv[2] ?? '';
+if (!/^[A-Z][A-Za-z]+$/.test(title)) {
+  console.error(
+    'Name the change: npm run migration:generate -- AddGymOpeningHours'
+  );
+  process.exit(2);
+}
+
+type Statement = { query: string; parameters?: unknown };
+
+function calls(statements: Statement[]): string {
+  return statements
+    .map(
+      ({ query, parameters }) =>
+        `await runner.query(\`${query}\`${parameters ? `, ${JSON.stringify(parameters)}` : ''});`
+    )
+    .join('\n');
+}
+
+async function pendingChanges(): Promise<{
+  upQueries: Statement[];
+  downQueries: Statement[];
+}> {
+  const name = `repfellow_scratch_${randomBytes(6).toString('hex')}`;
+  return withClient(
+    withDatabaseName(DATABASE_URL, 'postgres'),
+    async (admin) => {
+      await admin.query(`CREATE DATABASE ${name}`);
+      const dataSource = await connectDatabase(
+        withDatabaseName(DATABASE_URL, name)
+      );
+      try {
+        await dataSource.runMigrations();
+        return await dataSource.driver.createSchemaBuilder().log();
+      } finally {
+        await dataSource.destroy();
+        await admin.query(`DROP DATABASE ${name}`);
+      }
+    }
+  );
+}
+
+const { upQueries, downQueries } = await pendingChanges();
+if (upQueries.length === 0) {
+  console.log('The migrations already match the entities.');
+} else {
+  const stamp = Date.now();
+  const folder = path.join(PROJECT_ROOT, 'server/src/db/migrations');
+  const file = path.join(folder, `${stamp}-${title}.ts`);
+  const source = `import type { MigrationInterface, QueryRunner } from 'typeorm';
+
+    export class ${title} implements MigrationInterface {
+      name = '${title}${stamp}';
+
+      async up(runner: QueryRunner): Promise<void> { ${calls(upQueries)} }
+
+      async down(runner: QueryRunner): Promise<void> { ${calls(downQueries.reverse())} }
+    }`;
+  writeFileSync(
+    file,
+    await format(source, { ...(await resolveConfig(file)), filepath: file })
+  );
+  appendFileSync(
+    path.join(folder, 'index.ts'),
+    `export { ${title} } from './${stamp}-${title}';\n`
+  );
+  console.log(`Wrote ${path.relative(PROJECT_ROOT, file)}`);
+}

@@ -1,0 +1,15 @@
+export { BlockRow } from './BlockRow';
+export { BuddyRow } from './BuddyRow';
+export { ChatRow } from './ChatRow';
+export { CityRow } from './CityRow';
+export { GymRow } from './GymRow';
+export { LoginTokenRow } from './LoginTokenRow';
+export { MessageRow } from './MessageRow';
+export { OutboxRow } from './OutboxRow';
+export { PhotoRow } from './PhotoRow';
+export { PointEventRow } from './PointEventRow';
+export { RequestRow } from './RequestRow';
+export { SessionRow } from './SessionRow';
+export { SkipRow } from './SkipRow';
+export { UserRow } from './UserRow';
+export { RateLimitRow } from './RateLimitRow';

@@ -1,0 +1,2 @@
+export {};
+export { InitialSchema } from './1799359601070-InitialSchema';

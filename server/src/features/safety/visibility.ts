@@ -1,0 +1,107 @@
+// Who may see whom is decided in this file alone.
+import type { Person } from '@repfellow/contract';
+
+import type { Context } from '../../context';
+import { UserRow } from '../../db/entities';
+import { pairKey } from '../../db/pair';
+import { columnsOf, queryPrepared } from '../../db/prepared';
+import {
+  formerMember,
+  memberNotFound,
+  presentPerson,
+} from '../profiles/members';
+
+/** SQL expressions, usually parameters, for the one who is looking. */
+export interface ViewerSql {
+  id: string;
+  gender: string;
+  findableBy: string;
+}
+
+/** SQL: the ids that a block, in either direction, keeps from the viewer. */
+export function blockedIdsSql(viewerId: string): string {
+  return `SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}`;
+}
+
+/** SQL: the `users` row is neither gone nor behind a block. */
+export function reachableSql(user: string, viewerId: string): string {
+  return `(${user}.status IN ('active', 'hidden') AND ${user}.id NOT IN (${blockedIdsSql(viewerId)}))`;
+}
+
+/** SQL: the `users` row is a finished profile that can meet new people. */
+export function listedSql(user: string): string {
+  return `(${user}.status = 'active' AND ${user}.metro_id IS NOT NULL AND ${user}.main_photo_id IS NOT NULL)`;
+}
+
+/** SQL: "Who can find me" lets the viewer find this stranger. It works both ways. */
+export function findableSql(
+  user: string,
+  viewer: Omit<ViewerSql, 'id'>
+): string {
+  return `(${user}.findable_by <> 'nobody' AND (
+    (${user}.findable_by = 'everyone' AND ${viewer.findableBy} <> 'same_gender')
+    OR coalesce(${user}.gender = ${viewer.gender}, false)))`;
+}
+
+/** A member whom the viewer may see, and what stands between the two. */
+export interface Sighting {
+  member: UserRow;
+  /** Set while they are buddies. */
+  chatId: string | null;
+  /** An open request, in either direction. */
+  request: { id: string; fromId: string } | null;
+}
+
+/** `invited` says that the viewer holds this member's invite code. */
+export async function sight(
+  ctx: Context,
+  viewer: UserRow,
+  memberId: string,
+  { invited = false } = {}
+): Promise<Sighting> {
+  const [row] = await queryPrepared<UserRow & Omit<Sighting, 'member'>>(
+    ctx.db,
+    `SELECT ${columnsOf(ctx.db, UserRow, 'u')}, b.chat_id AS "chatId",
+       CASE WHEN r.id IS NOT NULL THEN json_build_object('id', r.id, 'fromId', r.from_id) END AS request
+     FROM users u
+     LEFT JOIN buddies b ON b.first_id = least($1::uuid, $2::uuid) AND b.second_id = greatest($1, $2)
+     LEFT JOIN requests r ON r.pair = $3 AND r.status = 'pending' AND r.expires_at > $4
+     WHERE u.id = $2 AND ${reachableSql('u', '$1')} AND (
+       u.id = $1 OR b.chat_id IS NOT NULL OR r.id IS NOT NULL
+       OR (${listedSql('u')} AND ($5 OR ${findableSql('u', { gender: '$6', findableBy: '$7::text' })})))`,
+    [
+      viewer.id,
+      memberId,
+      pairKey(viewer.id, memberId),
+      ctx.clock.now(),
+      invited,
+      viewer.gender,
+      viewer.findableBy,
+    ]
+  );
+  if (!row) throw memberNotFound();
+
+  const { chatId, request, ...member } = row;
+  return { member, chatId, request };
+}
+
+/**
+ * Names the people in the viewer's own chats, sessions and history, in one
+ * query. Anyone who is gone or behind a block is a "Former member".
+ */
+export async function contactsOf(
+  ctx: Context,
+  viewerId: string,
+  ids: string[]
+): Promise<(id: string) => Person> {
+  const now = ctx.clock.now();
+  const rows = await queryPrepared<UserRow>(
+    ctx.db,
+    `SELECT u.id, u.display_name AS "displayName", u.main_photo_id AS "mainPhotoId", u.ready_today_until AS "readyTodayUntil"
+     FROM users u WHERE u.id = ANY($2) AND ${reachableSql('u', '$1')}`,
+    [viewerId, [...new Set(ids)]]
+  );
+  const people = new Map(rows.map((row) => [row.id, presentPerson(row, now)]));
+  return (id) => people.get(id) ?? formerMember(id);
+}

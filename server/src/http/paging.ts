@@ -1,0 +1,36 @@
+import { type Page, Refusal } from '@repfellow/contract';
+import type { z } from 'zod';
+
+export function writeCursor(position: unknown): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+/** The schema must admit only what the query's column types can hold. */
+export function readCursor<Schema extends z.ZodType>(
+  schema: Schema,
+  cursor: string | undefined
+): z.output<Schema> | undefined {
+  if (cursor === undefined) return undefined;
+  try {
+    return schema.parse(
+      JSON.parse(Buffer.from(cursor, 'base64url').toString())
+    );
+  } catch {
+    throw Refusal.ofField(
+      'cursor',
+      'This page can’t be found. Reload the list.'
+    );
+  }
+}
+
+/** Makes a page from rows that were fetched with a limit of `size + 1`. */
+export function toPage<Row>(
+  rows: Row[],
+  size: number,
+  positionOf: (last: Row) => unknown
+): Page<Row> {
+  const last = rows[size - 1];
+  return rows.length > size && last
+    ? { items: rows.slice(0, size), nextCursor: writeCursor(positionOf(last)) }
+    : { items: rows };
+}

@@ -1,0 +1,58 @@
+import type { Context } from './context';
+
+/** Timed work. Every server runs every job, so a job claims its rows. */
+export interface Job {
+  name: string;
+  everyMs: number;
+  /** Does all that is due by the context's clock. */
+  run(ctx: Context): Promise<void>;
+}
+
+export interface JobRunner {
+  wake(name: string): void;
+  /** Resolves once all that was due at the call has run. */
+  runDue(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function runJobs(ctx: Context, jobs: Job[]): JobRunner {
+  const latest = new Map<Job, Promise<void>>();
+  const waiting = new Set<Job>();
+  let stopped = false;
+
+  // A job never overlaps itself, and calls during a run share the next one.
+  function request(job: Job): Promise<void> {
+    const previous = latest.get(job) ?? Promise.resolve();
+    if (waiting.has(job)) return previous;
+
+    waiting.add(job);
+    const next = previous
+      .then(() => {
+        waiting.delete(job);
+        return stopped ? undefined : job.run(ctx);
+      })
+      .catch((err: unknown) =>
+        ctx.log.error({ err, job: job.name }, 'job failed')
+      );
+    latest.set(job, next);
+    return next;
+  }
+
+  const timers = jobs.map((job) =>
+    setInterval(() => void request(job), job.everyMs)
+  );
+
+  return {
+    wake(name) {
+      for (const job of jobs) if (job.name === name) void request(job);
+    },
+    async runDue() {
+      for (const job of jobs) await request(job);
+    },
+    async stop() {
+      stopped = true;
+      timers.forEach(clearInterval);
+      await Promise.all(latest.values());
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import express, { type RequestHandler } from 'express';
+import helmet from 'helmet';
+import { Server } from 'socket.io';
+import type { DataSource } from 'typeorm';
+import { LIMITS } from '@repfellow/contract';
+
+import type { Context, Services } from './context';
+import { connectDatabase, withStartupLock } from './db/dataSource';
+import { FEATURES } from './features';
+import { answerFailures } from './http/failures';
+import { contractRouter } from './http/router';
+import type { Throttle } from './http/throttle';
+import { type JobRunner, runJobs } from './jobs';
+import { liveOver } from './realtime/live';
+import { serveSockets } from './realtime/sockets';
+
+export interface StartOptions {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  services: Services;
+  makeThrottle(dataSource: DataSource): Throttle;
+  /** Express's `trust proxy` setting. */
+  trustProxy?: string | number;
+  /** Sees each request before the API does. */
+  front?: RequestHandler;
+}
+
+export interface RunningServer {
+  port: number;
+  ctx: Context;
+  /** Runs all work that is due, and tells open apps the time. */
+  catchUp(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export async function start(options: StartOptions): Promise<RunningServer> {
+  const dataSource = await connectDatabase(options.databaseUrl);
+  const app = express();
+  const http = createServer(app);
+  const io = new Server(http, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.jsonBodyBytes,
+  });
+  let jobs: JobRunner | undefined;
+  const ctx: Context = {
+    ...options.services,
+    db: dataSource.manager,
+    live: liveOver(io),
+    throttle: options.makeThrottle(dataSource),
+    wake: (job) => jobs?.wake(job),
+  };
+
+  app.set('trust proxy', options.trustProxy ?? false);
+  app.set('etag', false);
+  if (options.front) app.use(options.front);
+  app.use(helmet());
+  app.use(
+    contractRouter(
+      ctx,
+      Object.assign({}, ...FEATURES.map((feature) => feature.routes))
+    )
+  );
+  app.use(answerFailures(ctx.log));
+  serveSockets(
+    io,
+    ctx,
+    Object.assign({}, ...FEATURES.map((feature) => feature.events))
+  );
+
+  async function stop(): Promise<void> {
+    await io.close();
+    await jobs?.stop();
+    await dataSource.destroy();
+  }
+
+  try {
+    await withStartupLock(dataSource, async () => {
+      await dataSource.runMigrations();
+      for (const feature of FEATURES) await feature.prepare?.(ctx);
+    });
+    await once(http.listen(options.port, options.host), 'listening');
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  jobs = runJobs(
+    ctx,
+    FEATURES.flatMap((feature) => feature.jobs ?? [])
+  );
+
+  return {
+    port: (http.address() as AddressInfo).port,
+    ctx,
+    async catchUp() {
+      await jobs.runDue();
+      io.local.emit('clock', { now: ctx.clock.now().toISOString() });
+    },
+    stop,
+  };
+}
