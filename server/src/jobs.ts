@@ -9,15 +9,17 @@ export interface Job {
 }
 
 export interface JobRunner {
+  start(): void;
   wake(name: string): void;
   /** Resolves once all that was due at the call has run. */
   runDue(): Promise<void>;
   stop(): Promise<void>;
 }
 
-export function runJobs(ctx: Context, jobs: Job[]): JobRunner {
+export function jobRunner(ctx: Context, jobs: Job[]): JobRunner {
   const latest = new Map<Job, Promise<void>>();
   const waiting = new Set<Job>();
+  let timers: NodeJS.Timeout[] = [];
   let stopped = false;
 
   // A job never overlaps itself, and calls during a run share the next one.
@@ -38,11 +40,12 @@ export function runJobs(ctx: Context, jobs: Job[]): JobRunner {
     return next;
   }
 
-  const timers = jobs.map((job) =>
-    setInterval(() => void request(job), job.everyMs)
-  );
-
   return {
+    start() {
+      timers = jobs.map((job) =>
+        setInterval(() => void request(job), job.everyMs)
+      );
+    },
     wake(name) {
       for (const job of jobs) if (job.name === name) void request(job);
     },

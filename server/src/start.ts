@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { LIMITS } from '@repfellow/contract';
 import express, { type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { Server } from 'socket.io';
 import type { DataSource } from 'typeorm';
-import { LIMITS } from '@repfellow/contract';
 
 import type { Context, Services } from './context';
 import { connectDatabase, withStartupLock } from './db/dataSource';
@@ -13,7 +13,7 @@ import { FEATURES } from './features';
 import { answerFailures } from './http/failures';
 import { contractRouter } from './http/router';
 import type { Throttle } from './http/throttle';
-import { type JobRunner, runJobs } from './jobs';
+import { jobRunner } from './jobs';
 import { liveOver } from './realtime/live';
 import { serveSockets } from './realtime/sockets';
 
@@ -46,14 +46,17 @@ export async function start(options: StartOptions): Promise<RunningServer> {
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBodyBytes,
   });
-  let jobs: JobRunner | undefined;
   const ctx: Context = {
     ...options.services,
     db: dataSource.manager,
     live: liveOver(io),
     throttle: options.makeThrottle(dataSource),
-    wake: (job) => jobs?.wake(job),
+    wake: (job) => jobs.wake(job),
   };
+  const jobs = jobRunner(
+    ctx,
+    FEATURES.flatMap((feature) => feature.jobs ?? [])
+  );
 
   app.set('trust proxy', options.trustProxy ?? false);
   app.set('etag', false);
@@ -74,7 +77,7 @@ export async function start(options: StartOptions): Promise<RunningServer> {
 
   async function stop(): Promise<void> {
     await io.close();
-    await jobs?.stop();
+    await jobs.stop();
     await dataSource.destroy();
   }
 
@@ -88,10 +91,7 @@ export async function start(options: StartOptions): Promise<RunningServer> {
     await stop();
     throw error;
   }
-  jobs = runJobs(
-    ctx,
-    FEATURES.flatMap((feature) => feature.jobs ?? [])
-  );
+  jobs.start();
 
   return {
     port: (http.address() as AddressInfo).port,

@@ -3,7 +3,6 @@ import {
   ROUTE_NAMES,
   type RouteInput,
   type RouteName,
-  routeOf,
   type RouteOutput,
 } from './routes';
 

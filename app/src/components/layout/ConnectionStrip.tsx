@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useOnline } from '../../store/connection';
+import { colors, radius, spacing } from '../../theme';
+import { AppText, Icon, Row } from '../ui';
+
+export function ConnectionStrip(): ReactElement | null {
+  if (useOnline()) return null;
+  return (
+    <Row role="status" aria-live="polite" style={styles.strip}>
+      <Icon name="cloud-offline-outline" size={16} color="waiting" />
+      <AppText variant="small" color="waiting">
+        You’re offline. This may be out of date.
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    marginHorizontal: spacing.md,
+    marginBottom: spacing.sm,
+    paddingHorizontal: 12,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.sm,
+    backgroundColor: colors.waitingTint,
+  },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Person } from '@repfellow/contract';
+
+import { colors, radius } from '../../theme';
+import { Icon, ServerImage } from '../ui';
+
+interface Props {
+  person: Pick<Person, 'avatarUrl'>;
+  size?: number;
+}
+
+export function Portrait({ person, size = 52 }: Props): ReactElement {
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+      {person.avatarUrl ? (
+        <ServerImage path={person.avatarUrl} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name="person" size={size / 2} color="muted" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.raised,
+  },
+});

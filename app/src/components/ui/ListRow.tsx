@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+interface RowContent {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** In place of an icon, such as a portrait. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  danger?: boolean;
+}
+
+function RowBody({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  danger,
+}: RowContent): ReactElement {
+  return (
+    <Row style={styles.row}>
+      {icon ? (
+        <Icon name={icon} color={danger ? 'error' : 'accent'} />
+      ) : (
+        leading
+      )}
+      <Column grow>
+        <AppText color={danger ? 'error' : 'text'}>{title}</AppText>
+        {!!detail && (
+          <AppText variant="small" color="muted">
+            {detail}
+          </AppText>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+export function ListRow({
+  onPress,
+  'aria-label': label,
+  ...content
+}: RowContent & { onPress?: () => void; 'aria-label'?: string }): ReactElement {
+  if (!onPress) return <RowBody {...content} />;
+  return (
+    <Tappable aria-label={label} onPress={() => onPress()}>
+      <RowBody
+        trailing={<Icon name="chevron-forward" color="muted" />}
+        {...content}
+      />
+    </Tappable>
+  );
+}
+
+/** The whole row is the switch, which makes it a large target. */
+export function SwitchRow({
+  value,
+  onChange,
+  disabled,
+  ...content
+}: RowContent & {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}): ReactElement {
+  return (
+    <Tappable
+      role="switch"
+      aria-label={content.title}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
+      <RowBody
+        {...content}
+        trailing={
+          <View style={[styles.track, value && styles.trackOn]}>
+            <View style={[styles.thumb, value && styles.thumbOn]} />
+          </View>
+        }
+      />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, gap: 12, paddingVertical: spacing.sm },
+  track: {
+    width: 50,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.line,
+  },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.good },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: radius.pill,
+    backgroundColor: colors.muted,
+  },
+  thumbOn: { backgroundColor: colors.onAccent },
+});

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { colors, spacing } from '../../theme';
+import { Loadable, Spinner } from './Loadable';
+import { PillButton } from './PillButton';
+
+interface Props<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'extraData'
+> {
+  /** From `usePagedQuery`. */
+  query: UseInfiniteQueryResult<Item[]>;
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item, previous: Item | undefined) => ReactElement;
+  empty: ReactElement | null;
+  header?: ReactElement;
+  gap?: keyof typeof spacing;
+}
+
+/** A virtualised list that loads as it scrolls and refreshes on a pull. */
+export function PagedList<Item>({
+  query,
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  gap = 'sm',
+  ...rest
+}: Props<Item>): ReactElement {
+  const paddingBottom = useBottomClearance();
+  const [pulling, setPulling] = useState(false);
+  const items = query.data ?? [];
+
+  async function refresh(): Promise<void> {
+    setPulling(true);
+    await query.refetch();
+    setPulling(false);
+  }
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage)
+      void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View style={{ paddingBottom: spacing[gap] }}>
+          {renderItem(item, items[index - 1])}
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<Loadable query={query}>{() => empty}</Loadable>}
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <Spinner />
+        ) : query.hasNextPage ? (
+          <PillButton kind="link" label="Load more" onPress={loadMore} />
+        ) : null
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <RefreshControl
+          refreshing={pulling}
+          onRefresh={refresh}
+          tintColor={colors.accent}
+        />
+      }
+      contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
+      {...rest}
+    />
+  );
+}

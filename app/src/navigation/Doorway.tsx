@@ -1,0 +1,44 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { Screen } from '../components/layout';
+import { Loadable } from '../components/ui';
+import { OnboardingFlow } from '../screens/onboarding/OnboardingFlow';
+import { stayConnected } from '../store/connection';
+import { useLogin } from '../store/login';
+import { MeContext, useMeQuery } from '../store/me';
+import { followMessages } from '../store/messages';
+import { keepPushesRegistered } from '../store/pushes';
+import { runSendQueue } from '../store/sendQueue';
+import { followSessions } from '../store/sessions';
+import { GuestStack } from './GuestStack';
+import { MemberStack } from './MemberStack';
+
+/** Chooses between Welcome, onboarding and the tabs. */
+export function Doorway(): ReactElement | null {
+  const { restored, userId } = useLogin();
+  if (!restored) return null;
+  return userId ? <SignedIn key={userId} /> : <GuestStack />;
+}
+
+function SignedIn(): ReactElement {
+  useEffect(() => followMessages(), []);
+  useEffect(() => followSessions(), []);
+  useEffect(() => runSendQueue(), []);
+  useEffect(() => keepPushesRegistered(), []);
+  useEffect(() => stayConnected(), []);
+
+  const query = useMeQuery();
+  const me = query.data;
+  if (!me)
+    return (
+      <Screen>
+        <Loadable query={query}>{() => null}</Loadable>
+      </Screen>
+    );
+
+  return (
+    <MeContext value={me}>
+      {me.profileComplete ? <MemberStack /> : <OnboardingFlow />}
+    </MeContext>
+  );
+}

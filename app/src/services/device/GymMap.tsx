@@ -1,0 +1,5 @@
+import type { GymMapView } from '../map';
+
+export function phoneGymMap(): GymMapView | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { StartPickerView } from '../startPicker';
+
+export const PhoneStartPicker: StartPickerView = () => null;

@@ -1,0 +1,5 @@
+import type { SocialSignIn } from '../auth';
+
+export function phoneSocialSignIn(): SocialSignIn {
+  return {};
+}

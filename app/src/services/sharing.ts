@@ -1,0 +1,4 @@
+export interface ShareSheet {
+  shareText(message: string): Promise<void>;
+  shareCalendarFile(contents: string): Promise<void>;
+}

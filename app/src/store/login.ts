@@ -1,0 +1,67 @@
+import type { Login } from '@repfellow/contract';
+import { create } from 'zustand';
+
+import { services } from '../services';
+import { serverLink } from '../services/api/link';
+import type { SavedLogin } from '../services/auth';
+import { closeAccountStores, openAccountStores } from './accountStore';
+import { rememberMe } from './me';
+import { dismissPrompt } from './prompts';
+import { openSavedAnswers } from './savedAnswers';
+
+interface LoginState {
+  /** False until the saved login has been looked for. */
+  restored: boolean;
+  userId: string | null;
+}
+
+export const useLogin = create<LoginState>(() => ({
+  restored: false,
+  userId: null,
+}));
+
+let closeSavedAnswers: (() => void) | undefined;
+
+async function openAccount({ token, userId }: SavedLogin): Promise<void> {
+  [closeSavedAnswers] = await Promise.all([
+    openSavedAnswers(userId),
+    openAccountStores(userId),
+  ]);
+  serverLink.setState({ token });
+}
+
+/** Opens the saved account, with no network call. */
+export async function restoreLogin(): Promise<void> {
+  // A keychain entry can be unreadable, as after restoring a backup.
+  const saved = await services()
+    .vault.read()
+    .catch(() => null);
+  if (saved) await openAccount(saved);
+  useLogin.setState({ restored: true, userId: saved?.userId ?? null });
+}
+
+export async function enterAccount({ token, user }: Login): Promise<void> {
+  const saved = { token, userId: user.id };
+  await services().vault.write(saved);
+  await openAccount(saved);
+  rememberMe(user);
+  useLogin.setState({ userId: user.id });
+}
+
+/** Goes to Welcome. `erase` also removes the account's cache and queue from the phone. */
+export async function leaveAccount({
+  erase,
+}: {
+  erase: boolean;
+}): Promise<void> {
+  useLogin.setState({ userId: null });
+  serverLink.setState({ token: null });
+  dismissPrompt();
+  closeSavedAnswers?.();
+  await Promise.all([closeAccountStores({ erase }), services().vault.clear()]);
+}
+
+// After a 401 the queue stays, to resume when the same member signs in.
+serverLink.subscribe(({ token }) => {
+  if (!token && useLogin.getState().userId) void leaveAccount({ erase: false });
+});

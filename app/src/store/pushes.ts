@@ -1,0 +1,3 @@
+export function keepPushesRegistered(): () => void {
+  return () => {};
+}

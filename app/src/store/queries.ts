@@ -1,0 +1,75 @@
+import { isRefusal, type ListName, type Page } from '@repfellow/contract';
+import {
+  type InfiniteData,
+  QueryClient,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+/** A key starts with the name by which the server calls it out of date. */
+export type ListKey = readonly [ListName, ...unknown[]];
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryKey: ListKey;
+    /** `saved` keeps the answer on the phone, for starts without a network. */
+    queryMeta: { saved?: boolean };
+  }
+}
+
+/** Holds all that the server told this account. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // Offline, a screen with nothing saved should say so, not spin.
+      networkMode: 'always',
+      refetchOnWindowFocus: false,
+      retry: (failures, error) => failures < 1 && !isRefusal(error),
+      staleTime: 30_000,
+      gcTime: Infinity,
+    },
+  },
+});
+
+export async function refreshLists(...lists: ListName[]): Promise<void> {
+  await Promise.all(
+    lists.map(async (list) => {
+      // A first load still under way may have been answered before the change.
+      await queryClient.cancelQueries({
+        queryKey: [list],
+        predicate: (query) =>
+          query.state.data === undefined && query.isActive(),
+      });
+      await queryClient.invalidateQueries({ queryKey: [list] });
+    })
+  );
+}
+
+interface PagedOptions<Item> {
+  queryKey: ListKey;
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  /** An item that moved between pages shows once. */
+  keyOf: (item: Item) => string;
+  saved?: boolean;
+}
+
+/** A server list in pages, with its items as one array. */
+export function usePagedQuery<Item>({
+  queryKey,
+  fetchPage,
+  keyOf,
+  saved,
+}: PagedOptions<Item>): UseInfiniteQueryResult<Item[]> {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }: InfiniteData<Page<Item>>) => [
+      ...new Map(
+        pages.flatMap((page) => page.items).map((item) => [keyOf(item), item])
+      ).values(),
+    ],
+    meta: { saved },
+  });
+}

@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isRefusal } from '@repfellow/contract';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+import { queryClient } from './queries';
+
+/** Raise this when a saved answer changes shape. The server still has them all. */
+const SHAPE = '1';
+/** Android reads at most 2 MB under one key. */
+const MOST_ANSWERS = 40;
+
+/** Loads what this account last knew, and keeps saving it until the returned function is called. */
+export async function openSavedAnswers(userId: string): Promise<() => void> {
+  let open = true;
+  const persister = createAsyncStoragePersister({
+    key: `${userId}:answers`,
+    // Writes are delayed, and one that lands late may hold another account's data.
+    storage: {
+      ...AsyncStorage,
+      setItem: (key, value) => open && AsyncStorage.setItem(key, value),
+    },
+    serialize: (client) => JSON.stringify(trimmed(client)),
+    throttleTime: 500,
+  });
+  const options = { queryClient, persister, buster: SHAPE };
+
+  // An unreadable copy has been removed by the time this rejects.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(
+    () => undefined
+  );
+  const unsubscribe = persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        !!meta?.saved &&
+        state.data !== undefined &&
+        !isRefusal(state.error, 'not_found'),
+    },
+  });
+
+  return () => {
+    open = false;
+    unsubscribe();
+    queryClient.clear();
+  };
+}
+
+/** The newest answers, each list's first page, and all marked to be fetched again. */
+function trimmed(client: PersistedClient): PersistedClient {
+  const queries = [...client.clientState.queries]
+    .sort(
+      (a, b) =>
+        Number(b.queryKey[0] === 'me') - Number(a.queryKey[0] === 'me') ||
+        b.state.dataUpdatedAt - a.state.dataUpdatedAt
+    )
+    .slice(0, MOST_ANSWERS)
+    .map((query) => ({
+      ...query,
+      state: {
+        ...query.state,
+        data: firstPage(query.state.data),
+        status: 'success' as const,
+        error: null,
+        fetchFailureReason: null,
+        isInvalidated: true,
+      },
+    }));
+  return { ...client, clientState: { mutations: [], queries } };
+}
+
+function firstPage(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+  return pages && pageParams
+    ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
+    : data;
+}

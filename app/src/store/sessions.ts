@@ -1,0 +1,7 @@
+export function useWaitingCount(): number {
+  return 0;
+}
+
+export function followSessions(): () => void {
+  return () => {};
+}

@@ -1,0 +1,3 @@
+export { type ColorName, colors } from './colors';
+export { radius, spacing, TOUCH_SIZE } from './metrics';
+export { typography } from './typography';

@@ -1,0 +1,5 @@
+import type { GymMapView } from '@repfellow/app/src/services/map';
+
+export function browserGymMap(): GymMapView | null {
+  return null;
+}

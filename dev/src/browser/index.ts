@@ -1,0 +1,5 @@
+import { mount } from '@repfellow/app/src/mount';
+
+import { browserServices } from './services';
+
+mount(browserServices());
