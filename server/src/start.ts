@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS } from '@repfellow/contract';
 import express, { type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -14,7 +15,8 @@ import { answerFailures } from './http/failures';
 import { contractRouter } from './http/router';
 import type { Throttle } from './http/throttle';
 import { jobRunner } from './jobs';
-import { liveOver } from './realtime/live';
+import { joinCluster } from './realtime/cluster';
+import { liveOver, RELAY_EVERY_MS } from './realtime/live';
 import { serveSockets } from './realtime/sockets';
 
 export interface StartOptions {
@@ -46,6 +48,11 @@ export async function start(options: StartOptions): Promise<RunningServer> {
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBodyBytes,
   });
+  const leaveCluster = joinCluster(
+    io,
+    options.databaseUrl,
+    options.services.log
+  );
   const ctx: Context = {
     ...options.services,
     db: dataSource.manager,
@@ -78,6 +85,8 @@ export async function start(options: StartOptions): Promise<RunningServer> {
   async function stop(): Promise<void> {
     await io.close();
     await jobs.stop();
+    await sleep(RELAY_EVERY_MS);
+    await leaveCluster();
     await dataSource.destroy();
   }
 

@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { DataSource } from 'typeorm';
 
+import { OperatorProblem } from '../settings';
 import * as entities from './entities';
 import * as migrations from './migrations';
 import { PostgresNaming } from './naming';
@@ -20,7 +21,13 @@ export function connectDatabase(url: string): Promise<DataSource> {
     connectTimeoutMS: 10_000,
     // Compiling a query takes longer than any of ours runs.
     extra: { options: '-c jit=off' },
-  }).initialize();
+  })
+    .initialize()
+    .catch(({ message, code }: NodeJS.ErrnoException) => {
+      throw new OperatorProblem(
+        `Can't open the database at DATABASE_URL: ${message || code}`
+      );
+    });
 }
 
 /** Lets one server at a time migrate and load data, when several start together. */

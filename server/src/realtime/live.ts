@@ -14,15 +14,38 @@ export interface Live {
   disconnect(room: string): void;
 }
 
+/** An event for these rooms. Without one, their sockets are closed. */
+type Delivery = [rooms: string[], event?: ServerEvent, payload?: unknown];
+
+export const RELAY_EVERY_MS = 10;
+
 export function liveOver(io: Server): Live {
-  const send: Live['send'] = (userIds, event, payload) => {
+  const unrelayed: Delivery[] = [];
+
+  function deliverHere([rooms, event, payload]: Delivery): void {
+    if (event) io.local.to(rooms).emit(event, payload);
+    else io.local.in(rooms).disconnectSockets(true);
+  }
+
+  // The adapter's own broadcast costs a NOTIFY for each event, and holds local
+  // sockets back until that is through. So other servers hear in batches.
+  function deliver(...delivery: Delivery): void {
     // To Socket.IO, an empty list of rooms means everyone.
-    if (userIds.length > 0) io.to(userIds).emit(event as string, payload);
-  };
+    if (delivery[0].length === 0) return;
+    deliverHere(delivery);
+    if (unrelayed.push(delivery) === 1) {
+      setTimeout(
+        () => io.serverSideEmit('deliveries', unrelayed.splice(0)),
+        RELAY_EVERY_MS
+      );
+    }
+  }
+
+  io.on('deliveries', (batch: Delivery[]) => batch.forEach(deliverHere));
 
   return {
-    send,
-    changed: (userIds, ...lists) => send(userIds, 'changed', { lists }),
-    disconnect: (room) => io.in(room).disconnectSockets(true),
+    send: deliver,
+    changed: (userIds, ...lists) => deliver(userIds, 'changed', { lists }),
+    disconnect: (room) => deliver([room]),
   };
 }

@@ -9,6 +9,7 @@ export { OutboxRow } from './OutboxRow';
 export { PhotoRow } from './PhotoRow';
 export { PointEventRow } from './PointEventRow';
 export { RateLimitRow } from './RateLimitRow';
+export { RelayAttachmentRow } from './RelayAttachmentRow';
 export { RequestRow } from './RequestRow';
 export { SessionRow } from './SessionRow';
 export { SkipRow } from './SkipRow';

@@ -1,2 +1,3 @@
 export {};
 export { InitialSchema } from './1799359601070-InitialSchema';
+export { RelayAttachments } from './1799360081937-RelayAttachments';

@@ -1,0 +1,55 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Server } from 'socket.io';
+
+/** The adapter listens again within three seconds of the database's return. */
+const RELISTEN_MS = 3500;
+
+/** Joins the other servers on this database. Call what it returns after closing `io`. */
+export function joinCluster(
+  io: Server,
+  databaseUrl: string,
+  log: Logger
+): () => Promise<void> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    application_name: 'repfellow',
+    max: 3,
+    connectionTimeoutMillis: 10_000,
+  });
+  const errorHandler = (err: Error): void =>
+    log.warn({ err }, 'relay between servers failed');
+  const held = new Set<pg.PoolClient>();
+
+  // Other servers' events were lost meanwhile. An app that reconnects is
+  // signed in afresh and fetches what it missed.
+  async function reconnectApps(): Promise<void> {
+    const databaseIsBack = await pool.query('SELECT 1').then(
+      () => true,
+      () => false
+    );
+    await sleep(RELISTEN_MS, undefined, { ref: false });
+    if (pool.ending) return;
+    if (databaseIsBack)
+      io.sockets.sockets.forEach((socket) => socket.conn.close());
+    else void reconnectApps();
+  }
+
+  pool
+    .on('error', errorHandler)
+    .on('acquire', (client) => held.add(client))
+    .on('release', (_, client) => held.delete(client))
+    .on('connect', (client) => {
+      // The adapter neither handles its listener's errors nor releases it once it is cut.
+      client.on('error', errorHandler).on('end', () => {
+        if (!held.has(client)) return;
+        client.release(true);
+        void reconnectApps();
+      });
+    });
+  io.adapter(createAdapter(pool, { errorHandler }));
+
+  return () => pool.end();
+}
