@@ -5,6 +5,7 @@ import { accountRoutes } from './accounts';
 import { buddyRoutes } from './buddies';
 import { chatRoutes } from './chats';
 import { discoverRoutes } from './discover';
+import { inviteRoutes } from './invites';
 import { notificationRoutes } from './notifications';
 import { photoRoutes } from './photos';
 import { placeRoutes } from './places';
@@ -30,6 +31,7 @@ export const ROUTES = {
   ...photoRoutes,
   ...placeRoutes,
   ...discoverRoutes,
+  ...inviteRoutes,
   ...requestRoutes,
   ...buddyRoutes,
   ...chatRoutes,

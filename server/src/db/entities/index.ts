@@ -3,6 +3,8 @@ export { BuddyRow } from './BuddyRow';
 export { ChatRow } from './ChatRow';
 export { CityRow } from './CityRow';
 export { GymRow } from './GymRow';
+export { InviteHolderRow } from './InviteHolderRow';
+export { InviteRow } from './InviteRow';
 export { LoginTokenRow } from './LoginTokenRow';
 export { MessageRow } from './MessageRow';
 export { OutboxRow } from './OutboxRow';

@@ -1,3 +1,4 @@
 export {};
 export { InitialSchema } from './1799359601070-InitialSchema';
 export { RelayAttachments } from './1799360081937-RelayAttachments';
+export { AddInvites } from './1799360120490-AddInvites';

@@ -1,5 +1,10 @@
 import type { Feature } from '../../feature';
+import { getInvite, openInvite, renewInvite } from './invites';
 
 export const discover: Feature = {
-  routes: {},
+  routes: {
+    getInvite,
+    renewInvite,
+    openInvite: (ctx, { code }) => openInvite(ctx, code),
+  },
 };
