@@ -21,5 +21,8 @@ export * from './rateLimits';
 export * from './refusal';
 export * from './rules/inviteCodes';
 export * from './rules/masks';
+export * from './rules/points';
+export * from './rules/sessionMachine';
+export * from './rules/sessionStanding';
 export * from './socket';
 export * from './vocabulary';

@@ -32,6 +32,8 @@ export const LIMITS = {
   seriesWeeks: { min: 2, max: 26 },
   workoutType: 40,
   sessionNotes: 300,
+  lateCancelHours: 2,
+  doneHours: 48,
 
   reportText: 500,
 

@@ -10,7 +10,7 @@ import type { RouteTable } from './route';
 export const Session = z.object({
   id: z.string(),
   chatId: z.string(),
-  /** Who suggested the time that is, or was last, up for an answer. */
+  /** Whose proposal it is. Another time for a proposal makes it the mover's. */
   proposerId: z.string(),
   participantIds: z.tuple([z.string(), z.string()]),
   startAt: instant,
@@ -32,7 +32,14 @@ export const Session = z.object({
   /** Rises with every change, so that a late event never replaces a newer one. */
   version: z.int(),
   seriesId: z.string().optional(),
-  series: z.object({ week: z.int(), weeks: z.int() }).optional(),
+  series: z
+    .object({
+      week: z.int(),
+      weeks: z.int(),
+      /** The following week, which a card shows once this one went unanswered. */
+      nextId: z.string().optional(),
+    })
+    .optional(),
   pendingMove: z.object({ startAt: instant, byId: z.string() }).optional(),
   partner: Person,
 });
