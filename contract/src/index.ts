@@ -19,6 +19,7 @@ export * from './fields';
 export * from './limits';
 export * from './rateLimits';
 export * from './refusal';
+export * from './rules/age';
 export * from './rules/inviteCodes';
 export * from './rules/masks';
 export * from './rules/points';

@@ -11,6 +11,8 @@ export const LIMITS = {
   photos: 6,
   photoBytes: 2 * 1024 * 1024,
   photoEdge: 1600,
+  photoMegapixels: 13,
+  cardPhotoBytes: 100_000,
 
   placeQuery: 100,
   gymName: 100,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nothing, uuid } from '../fields';
+import { nothing, storableString, uuid } from '../fields';
 import { LIMITS } from '../limits';
 import { PHOTO_KINDS, PHOTO_SIZES } from '../vocabulary';
 import type { RouteTable } from './route';
@@ -19,18 +19,27 @@ export const photoRoutes = {
   uploadPhoto: {
     method: 'POST',
     path: '/photos',
-    summary: 'Add a JPEG or PNG photo to my profile.',
+    summary:
+      'Add a JPEG or PNG photo, or put it in the place of the one that it `replaces`. The same `id` again adds nothing.',
     rateLimit: 'uploads',
     multipart: true,
-    input: z.object({ kind: z.enum(PHOTO_KINDS), id: uuid.optional() }),
+    input: z.object({
+      kind: z.enum(PHOTO_KINDS),
+      id: uuid.optional(),
+      replaces: uuid.optional(),
+    }),
     output: Photo,
   },
   getPhotoFile: {
     method: 'GET',
     path: '/photos/:id/:size',
-    summary: 'A photo of someone I may see.',
+    summary: 'A photo of someone I may see, or whose invite code I hold.',
     produces: 'image/jpeg',
-    input: z.object({ id: uuid, size: z.enum(PHOTO_SIZES) }),
+    input: z.object({
+      id: uuid,
+      size: z.enum(PHOTO_SIZES),
+      inviteCode: storableString().max(200).optional(),
+    }),
     output: z.custom<Uint8Array>(),
   },
   orderPhotos: {

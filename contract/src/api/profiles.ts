@@ -21,8 +21,17 @@ export const slot = z.object({
   part: z.enum(DAY_PARTS),
 });
 
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+// A name stands inside sentences, which these would break or turn around.
+const BREAKS_A_LINE = /[\p{Control}\u2028-\u202e\u2066-\u2069]/u;
+
 export const ProfileFields = z.object({
-  displayName: text('Your name', LIMITS.displayName),
+  displayName: text('Your name', LIMITS.displayName)
+    .refine((name) => VISIBLE.test(name), 'Your name can’t be blank.')
+    .refine(
+      (name) => !BREAKS_A_LINE.test(name),
+      'Your name has a line break or a hidden character. Please retype it.'
+    ),
   birthYear: z.int('Enter the year you were born.'),
   confirmsAdult: z.boolean().optional(),
   cityId,
@@ -63,6 +72,8 @@ export const Me = z.object({
   photos: z.array(Photo),
   findableBy: z.enum(AUDIENCES),
   gender: z.enum(GENDERS).nullable(),
+  /** Set while the gender can't be changed. */
+  genderLockedUntil: instant.nullable(),
 });
 export type Me = z.infer<typeof Me>;
 

@@ -41,6 +41,7 @@ export const SAMPLE_ME: Me = {
   photos: [samplePhoto('00000000-0000-4000-8000-0000000000f1')],
   findableBy: 'everyone',
   gender: null,
+  genderLockedUntil: null,
 };
 
 export const SAMPLE_PARTNER: Person = {

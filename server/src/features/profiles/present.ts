@@ -11,6 +11,7 @@ import type { Context } from '../../context';
 import type { UserRow } from '../../db/entities';
 import { photosOf } from '../photos/present';
 import { findCity, findGym } from '../places/lookup';
+import { genderLockedUntil } from './audience';
 import { hasFinishedProfile, readyUntil } from './members';
 
 export function trainingOf(
@@ -38,6 +39,7 @@ export async function presentMe(ctx: Context, member: UserRow): Promise<Me> {
     findableBy,
     gender,
   } = member;
+  const now = ctx.clock.now();
   return {
     id,
     email,
@@ -51,7 +53,8 @@ export async function presentMe(ctx: Context, member: UserRow): Promise<Me> {
     findableBy,
     gender,
     ...trainingOf(member),
-    readyTodayUntil: readyUntil(member, ctx.clock.now()),
+    genderLockedUntil: genderLockedUntil(member, now)?.toISOString() ?? null,
+    readyTodayUntil: readyUntil(member, now),
     profileComplete: hasFinishedProfile(member),
     city: await findCity(ctx, member.cityId),
     gym: await findGym(ctx, member.gymId),

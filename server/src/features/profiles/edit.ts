@@ -1,0 +1,52 @@
+import { Refusal } from '@repfellow/contract';
+
+import { type Action, type Context, transact } from '../../context';
+import { BuddyRow, UserRow } from '../../db/entities';
+import { otherOf } from '../../db/pair';
+import type { MemberContext } from '../../feature';
+import { lockMembers } from './members';
+
+export async function buddiesOf(
+  ctx: Context,
+  memberId: string
+): Promise<{ userId: string; chatId: string }[]> {
+  const links = await ctx.db.findBy(BuddyRow, [
+    { firstId: memberId },
+    { secondId: memberId },
+  ]);
+  return links.map((link) => ({
+    userId: otherOf(link, memberId),
+    chatId: link.chatId,
+  }));
+}
+
+/** A transaction on the caller's own profile. Their other phones and their buddies' open lists follow it. */
+export function editOwnProfile<Result>(
+  ctx: MemberContext,
+  edit: (tx: Action, member: UserRow) => Promise<Result>
+): Promise<Result> {
+  return transact(ctx, async (tx) => {
+    const [member] = await lockMembers(tx, [ctx.member.id]);
+    // A deletion that took the lock first must not be filled in again.
+    if (member.status === 'deleted')
+      throw new Refusal('unauthenticated', 'This account has been deleted.');
+
+    const buddyIds = (await buddiesOf(tx, member.id)).map(
+      ({ userId }) => userId
+    );
+    tx.afterCommit(() => {
+      tx.live.changed([member.id], 'me', 'members');
+      tx.live.changed(buddyIds, 'buddies', 'members', 'chats', 'sessions');
+    });
+    return edit(tx, member);
+  });
+}
+
+export async function updateMember(
+  tx: Action,
+  member: UserRow,
+  changes: Partial<UserRow>
+): Promise<UserRow> {
+  await tx.db.update(UserRow, { id: member.id }, changes);
+  return { ...member, ...changes };
+}
