@@ -4,6 +4,7 @@ export * from './api/chats';
 export * from './api/client';
 export * from './api/discover';
 export * from './api/invites';
+export * from './api/moderation';
 export * from './api/notifications';
 export * from './api/people';
 export * from './api/photos';

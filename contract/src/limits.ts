@@ -2,6 +2,8 @@
 export const LIMITS = {
   displayName: { min: 2, max: 30 },
   password: { min: 8, max: 128 },
+  codeMinutes: 10,
+  codeTries: 5,
   age: { min: 18, max: 120 },
   goals: 3,
   styles: 5,
@@ -38,6 +40,8 @@ export const LIMITS = {
   doneHours: 48,
 
   reportText: 500,
+  reportMessages: 20,
+  reportersToHide: 3,
 
   jsonBodyBytes: 32 * 1024,
 } as const;

@@ -1,13 +1,14 @@
 export interface RateLimit {
   perAccount: number;
   /** High enough for a gym full of members on one Wi-Fi. */
-  perAddress: number;
+  perAddress?: number;
   minutes: number;
 }
 
 export const RATE_LIMITS = {
   signIn: { perAccount: 10, perAddress: 500, minutes: 15 },
   mailedCodes: { perAccount: 6, perAddress: 300, minutes: 60 },
+  codeTries: { perAccount: 30, minutes: 1440 },
   uploads: { perAccount: 60, perAddress: 2000, minutes: 60 },
   addedGyms: { perAccount: 10, perAddress: 300, minutes: 1440 },
   inviteCodes: { perAccount: 30, perAddress: 1000, minutes: 60 },
@@ -15,3 +16,6 @@ export const RATE_LIMITS = {
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
+
+/** Socket events, per account on each server. A long offline queue fits. */
+export const EVENTS_PER_MINUTE = { message: 300, typing: 120, read: 600 };

@@ -1,4 +1,4 @@
-import type { Login } from '@repfellow/contract';
+import { isRefusal, type Login } from '@repfellow/contract';
 import { create } from 'zustand';
 
 import { services } from '../services';
@@ -21,6 +21,7 @@ export const useLogin = create<LoginState>(() => ({
 }));
 
 let closeSavedAnswers: (() => void) | undefined;
+let parting = false;
 
 async function openAccount({ token, userId }: SavedLogin): Promise<void> {
   [closeSavedAnswers] = await Promise.all([
@@ -61,7 +62,36 @@ export async function leaveAccount({
   await Promise.all([closeAccountStores({ erase }), services().vault.clear()]);
 }
 
-// After a 401 the queue stays, to resume when the same member signs in.
-serverLink.subscribe(({ token }) => {
-  if (!token && useLogin.getState().userId) void leaveAccount({ erase: false });
-});
+/** Ends the login on the server with `farewell`, and only then erases the account from the phone. */
+export async function partWithAccount(
+  farewell: () => Promise<unknown>
+): Promise<void> {
+  // The socket may hear of the end first, which must not pass for a 401.
+  parting = true;
+  try {
+    await farewell();
+    await leaveAccount({ erase: true });
+  } finally {
+    parting = false;
+    leaveIfRejected();
+  }
+}
+
+export function signOut(): Promise<void> {
+  return partWithAccount(() =>
+    services()
+      .auth.signOut()
+      .catch((error: unknown) => {
+        // A token that has already ended is what was asked for.
+        if (!isRefusal(error, 'unauthenticated')) throw error;
+      })
+  );
+}
+
+/** After a 401 the queue stays, to resume when the same member signs in. */
+function leaveIfRejected(): void {
+  if (!parting && !serverLink.getState().token && useLogin.getState().userId)
+    void leaveAccount({ erase: false });
+}
+
+serverLink.subscribe(leaveIfRejected);

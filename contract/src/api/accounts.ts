@@ -32,6 +32,12 @@ const code = z
 
 export const Credentials = z.object({ email, password });
 
+/** Any password may be tried: one that breaks the rules is simply wrong. */
+export const SignInFields = z.object({
+  email,
+  password: storableString().min(1, 'Enter your password.'),
+});
+
 export const Login = z.object({ token: z.string(), user: Me });
 export type Login = z.infer<typeof Login>;
 
@@ -60,7 +66,7 @@ export const accountRoutes = {
     summary: 'Sign in with email and password.',
     access: 'guest',
     rateLimit: 'signIn',
-    input: Credentials,
+    input: SignInFields,
     output: Login,
   },
   signInWithProvider: {

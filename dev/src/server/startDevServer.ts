@@ -31,7 +31,10 @@ export interface DevServer extends RunningServer, DevControls {
   routes: Router;
 }
 
-const noThrottle = (): Throttle => ({ count: async () => {} });
+const noThrottle = (): Throttle => ({
+  count: async () => {},
+  countEvent: async () => {},
+});
 
 /** The real server, handed a settable clock, a mailbox and a push recorder. */
 export async function startDevServer(

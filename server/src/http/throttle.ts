@@ -1,60 +1,87 @@
 import { createHash } from 'node:crypto';
-import { RATE_LIMITS, type RateLimitName, Refusal } from '@repfellow/contract';
+import {
+  type ClientEvent,
+  EVENTS_PER_MINUTE,
+  RATE_LIMITS,
+  type RateLimit,
+  type RateLimitName,
+  Refusal,
+} from '@repfellow/contract';
 import { formatDistanceStrict } from 'date-fns';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+  type RateLimiterAbstract,
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 import type { DataSource } from 'typeorm';
 
+/** Each call counts one use, and refuses `rate_limited` past the limit. */
 export interface Throttle {
-  /** Counts one use, and refuses past the limit. */
+  /** Counts in PostgreSQL, so that the limit holds across servers. */
   count(
     name: RateLimitName,
     by: { account?: string; address?: string }
   ): Promise<void>;
+  /** Counts in this server's memory, so that it costs no query. */
+  countEvent(event: ClientEvent, userId: string): Promise<void>;
 }
 
-/** Counts in PostgreSQL, so that a limit holds across servers. */
 export function databaseThrottle(dataSource: DataSource): Throttle {
-  const limiters = new Map<string, RateLimiterPostgres>();
+  const limiters: Record<string, RateLimiterAbstract> = {};
 
-  async function consume(
+  async function countStored(
     name: RateLimitName,
     scope: 'perAccount' | 'perAddress',
-    key: string
+    key: string | undefined
   ): Promise<void> {
-    const keyPrefix = `${name}:${scope}`;
-    const limiter =
-      limiters.get(keyPrefix) ??
-      new RateLimiterPostgres({
-        storeClient: dataSource,
-        storeType: 'typeorm',
-        tableName: 'rate_limits',
-        tableCreated: true,
-        keyPrefix,
-        points: RATE_LIMITS[name][scope],
-        duration: RATE_LIMITS[name].minutes * 60,
-      });
-    limiters.set(keyPrefix, limiter);
+    const limit: RateLimit = RATE_LIMITS[name];
+    const points = limit[scope];
+    if (!key || !points) return;
 
-    try {
-      // Hashed, so that the table holds no email or network address.
-      await limiter.consume(createHash('sha256').update(key).digest('hex'));
-    } catch (error) {
-      if (!(error instanceof RateLimiterRes)) throw error;
-      const wait = formatDistanceStrict(error.msBeforeNext, 0, {
-        roundingMethod: 'ceil',
-      });
-      throw new Refusal(
-        'rate_limited',
-        `Too many tries. Try again in ${wait}.`,
-        { retryAfterMs: error.msBeforeNext }
-      );
-    }
+    const keyPrefix = `${name}:${scope}`;
+    const limiter = (limiters[keyPrefix] ??= new RateLimiterPostgres({
+      storeClient: dataSource,
+      storeType: 'typeorm',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      keyPrefix,
+      points,
+      duration: limit.minutes * 60,
+    }));
+    // Hashed, so that the table holds no email or network address.
+    await consume(limiter, createHash('sha256').update(key).digest('hex'));
   }
 
   return {
     async count(name, { account, address }) {
-      if (address) await consume(name, 'perAddress', address);
-      if (account) await consume(name, 'perAccount', account);
+      await countStored(name, 'perAddress', address);
+      await countStored(name, 'perAccount', account);
     },
+    countEvent: (event, userId) =>
+      consume(
+        (limiters[event] ??= new RateLimiterMemory({
+          points: EVENTS_PER_MINUTE[event],
+          duration: 60,
+        })),
+        userId
+      ),
   };
+}
+
+async function consume(
+  limiter: RateLimiterAbstract,
+  key: string
+): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (error) {
+    if (!(error instanceof RateLimiterRes)) throw error;
+    const wait = formatDistanceStrict(error.msBeforeNext, 0, {
+      roundingMethod: 'ceil',
+    });
+    throw new Refusal('rate_limited', `Too many tries. Try again in ${wait}.`, {
+      retryAfterMs: error.msBeforeNext,
+    });
+  }
 }

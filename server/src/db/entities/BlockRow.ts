@@ -11,6 +11,7 @@ import { UserRow } from './UserRow';
 
 @Entity('blocks')
 @Check('blocker_id <> blocked_id')
+@Index(['blockerId', 'createdAt', 'blockedId'])
 export class BlockRow {
   @PrimaryColumn('uuid')
   @ForeignKey(() => UserRow)
@@ -20,6 +21,10 @@ export class BlockRow {
   @ForeignKey(() => UserRow)
   @Index()
   blockedId!: string;
+
+  /** The name as the blocker last saw it, so that their list tells them nothing new. */
+  @Column('text', { nullable: true })
+  blockedName!: string | null;
 
   @Column('timestamptz')
   createdAt!: Date;

@@ -2,3 +2,4 @@ export {};
 export { InitialSchema } from './1799359601070-InitialSchema';
 export { RelayAttachments } from './1799360081937-RelayAttachments';
 export { AddInvites } from './1799360120490-AddInvites';
+export { AddAccountsAndSafety } from './1799360180594-AddAccountsAndSafety';

@@ -9,6 +9,10 @@ import { columnsOf, queryPrepared } from '../../db/prepared';
 export const TOKEN_IDLE_MS = 90 * millisecondsInDay;
 const ACTIVITY_STEP_MS = 10 * millisecondsInMinute;
 
+export function newSecret(): string {
+  return randomBytes(32).toString('base64url');
+}
+
 export function hashSecret(secret: string): string {
   return createHash('sha256').update(secret).digest('hex');
 }
@@ -21,7 +25,7 @@ export async function issueToken(
   ctx: Context,
   userId: string
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newSecret();
   await ctx.db.insert(LoginTokenRow, {
     hash: hashSecret(token),
     userId,

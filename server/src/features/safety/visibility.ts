@@ -53,7 +53,35 @@ export interface Sighting {
   request: { id: string; fromId: string } | null;
 }
 
+// The three queries below share these pieces, and the parameters of `looking`.
+const MEMBER_WITH_TIES = `users u
+  LEFT JOIN buddies b ON b.first_id = least($1::uuid, $2::uuid) AND b.second_id = greatest($1, $2)
+  LEFT JOIN requests r ON r.pair = $3 AND r.status = 'pending' AND r.expires_at > $4`;
+
+const IN_SIGHT = `(${reachableSql('u', '$1')} AND (
+  u.id = $1 OR b.chat_id IS NOT NULL OR r.id IS NOT NULL
+  OR (${listedSql('u')} AND ($5 OR ${findableSql('u', { gender: '$6', findableBy: '$7::text' })}))))`;
+
+const EVER_BUDDIES = `EXISTS (SELECT FROM chats WHERE first_id = least($1, $2) AND second_id = greatest($1, $2))`;
+
 /** `invited` says that the viewer holds this member's invite code. */
+function looking(
+  ctx: Context,
+  viewer: UserRow,
+  memberId: string,
+  invited: boolean
+): unknown[] {
+  return [
+    viewer.id,
+    memberId,
+    pairKey(viewer.id, memberId),
+    ctx.clock.now(),
+    invited,
+    viewer.gender,
+    viewer.findableBy,
+  ];
+}
+
 export async function sight(
   ctx: Context,
   viewer: UserRow,
@@ -64,26 +92,55 @@ export async function sight(
     ctx.db,
     `SELECT ${columnsOf(ctx.db, UserRow, 'u')}, b.chat_id AS "chatId",
        CASE WHEN r.id IS NOT NULL THEN json_build_object('id', r.id, 'fromId', r.from_id) END AS request
-     FROM users u
-     LEFT JOIN buddies b ON b.first_id = least($1::uuid, $2::uuid) AND b.second_id = greatest($1, $2)
-     LEFT JOIN requests r ON r.pair = $3 AND r.status = 'pending' AND r.expires_at > $4
-     WHERE u.id = $2 AND ${reachableSql('u', '$1')} AND (
-       u.id = $1 OR b.chat_id IS NOT NULL OR r.id IS NOT NULL
-       OR (${listedSql('u')} AND ($5 OR ${findableSql('u', { gender: '$6', findableBy: '$7::text' })})))`,
-    [
-      viewer.id,
-      memberId,
-      pairKey(viewer.id, memberId),
-      ctx.clock.now(),
-      invited,
-      viewer.gender,
-      viewer.findableBy,
-    ]
+     FROM ${MEMBER_WITH_TIES} WHERE u.id = $2 AND ${IN_SIGHT}`,
+    looking(ctx, viewer, memberId, invited)
   );
   if (!row) throw memberNotFound();
 
   const { chatId, request, ...member } = row;
   return { member, chatId, request };
+}
+
+/** Those in sight, those whom `contactsOf` names, and for a moderator those under review. */
+export async function maySeePhotosOf(
+  ctx: Context,
+  viewer: UserRow,
+  ownerId: string,
+  { invited = false } = {}
+): Promise<boolean> {
+  const rows = await queryPrepared(
+    ctx.db,
+    `SELECT FROM ${MEMBER_WITH_TIES} WHERE u.id = $2 AND (
+       ${IN_SIGHT}
+       OR (${EVER_BUDDIES} AND ${reachableSql('u', '$1')})
+       OR ($8 AND (u.status IN ('hidden', 'suspended')
+         OR EXISTS (SELECT FROM reports WHERE target_id = $2 AND status = 'open'))))`,
+    [...looking(ctx, viewer, ownerId, invited), viewer.role === 'moderator']
+  );
+  return rows.length > 0;
+}
+
+/**
+ * Refuses unless the viewer can block or report this member: someone in sight,
+ * or a past contact, whatever has become of them. Having blocked or reported
+ * them counts, since a report may hide a profile just before the offer to block.
+ */
+export async function requireEncounter(
+  ctx: Context,
+  viewer: UserRow,
+  memberId: string,
+  { invited = false } = {}
+): Promise<void> {
+  const rows = await queryPrepared(
+    ctx.db,
+    `SELECT FROM ${MEMBER_WITH_TIES} WHERE u.id = $2 AND (
+       ${IN_SIGHT} OR ${EVER_BUDDIES}
+       OR EXISTS (SELECT FROM requests WHERE (from_id, to_id) IN (($1, $2), ($2, $1)))
+       OR EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2)
+       OR EXISTS (SELECT FROM reports WHERE reporter_id = $1 AND target_id = $2))`,
+    looking(ctx, viewer, memberId, invited)
+  );
+  if (rows.length === 0) throw memberNotFound();
 }
 
 /**
