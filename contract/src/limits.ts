@@ -19,7 +19,9 @@ export const LIMITS = {
   placeQuery: 100,
   gymName: 100,
   gymAddress: 200,
+  gymPinKm: 100,
   nearbyKm: 30,
+  placesPage: 20,
 
   discoverPage: 20,
   skipDays: 14,

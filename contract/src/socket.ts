@@ -12,6 +12,7 @@ export const LIST_NAMES = [
   'me',
   'discover',
   'members',
+  'places',
   'requests',
   'buddies',
   'chats',

@@ -14,7 +14,9 @@ export const City = z.object({
   id: z.string(),
   name: z.string(),
   region: z.string(),
+  /** ISO 3166 alpha-2. */
   country: z.string(),
+  countryName: z.string().optional(),
   timeZone: z.string(),
   lat: z.number(),
   lng: z.number(),
@@ -32,16 +34,30 @@ export const Gym = z.object({
   timeZone: z.string(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+  /** It came from map data, so it shows with the OpenStreetMap credit. */
+  imported: z.boolean().optional(),
 });
 export type Gym = z.infer<typeof Gym>;
 
-export const NewGym = z.object({
-  cityId,
-  name: text('The name', { min: 1, max: LIMITS.gymName }),
-  address: text('The address', { min: 1, max: LIMITS.gymAddress }),
-  lat: z.number().min(-90).max(90).nullish(),
-  lng: z.number().min(-180).max(180).nullish(),
-});
+/** One line with something to read in it, also where several lines were pasted. */
+function line(subject: string, max: number): z.ZodString {
+  return text(subject, { min: 1, max })
+    .overwrite((value) => value.replace(/\s+/g, ' '))
+    .regex(/[\p{L}\p{N}]/u, `${subject} needs a letter or a digit.`);
+}
+
+export const NewGym = z
+  .object({
+    cityId,
+    name: line('The name', LIMITS.gymName),
+    address: line('The address', LIMITS.gymAddress),
+    lat: z.number().min(-90).max(90).nullish(),
+    lng: z.number().min(-180).max(180).nullish(),
+  })
+  .refine(({ lat = null, lng = null }) => (lat === null) === (lng === null), {
+    path: ['lat'],
+    message: 'A pin needs both a latitude and a longitude.',
+  });
 
 export const placeRoutes = {
   searchPlaces: {

@@ -31,3 +31,10 @@ export class CityRow {
   @Column('int')
   metroId!: number;
 }
+
+/** Names the city file that `cities` was last loaded from. */
+@Entity('city_file')
+export class CityFileRow {
+  @PrimaryColumn('text')
+  checksum!: string;
+}

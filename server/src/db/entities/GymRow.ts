@@ -1,8 +1,18 @@
-import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import {
+  Check,
+  Column,
+  Entity,
+  ForeignKey,
+  PrimaryColumn,
+  Unique,
+} from 'typeorm';
 
 import { CityRow } from './CityRow';
 
+/** Make one with `newGymRow`, which derives its key and search text. */
 @Entity('gyms')
+@Unique(['cityId', 'key'])
+@Check('gyms_pin_check', '(lat IS NULL) = (lng IS NULL)')
 export class GymRow {
   @PrimaryColumn('uuid')
   id!: string;
@@ -16,7 +26,6 @@ export class GymRow {
   /** Always a city, never one of its districts. */
   @Column('int')
   @ForeignKey(() => CityRow)
-  @Index()
   cityId!: number;
 
   @Column('float8', { nullable: true })
@@ -24,4 +33,19 @@ export class GymRow {
 
   @Column('float8', { nullable: true })
   lng!: number | null;
+
+  /** The same for every spelling of this name and address. */
+  @Column('text')
+  key!: string;
+
+  @Column('text')
+  searchText!: string;
+
+  /** From an operator's file, not from a member. */
+  @Column('boolean', { default: false })
+  imported!: boolean;
+
+  /** How many members call it their home gym. Triggers on `users` keep it. */
+  @Column('int', { default: 0 })
+  memberCount!: number;
 }

@@ -1,7 +1,7 @@
 export { BlockRow } from './BlockRow';
 export { BuddyRow } from './BuddyRow';
 export { ChatRow } from './ChatRow';
-export { CityRow } from './CityRow';
+export { CityFileRow, CityRow } from './CityRow';
 export { GymRow } from './GymRow';
 export { IdentityRow } from './IdentityRow';
 export { InviteHolderRow } from './InviteHolderRow';

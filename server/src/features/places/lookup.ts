@@ -1,31 +1,42 @@
-import type { City, Gym } from '@repfellow/contract';
+import { type City, type Gym, Refusal } from '@repfellow/contract';
 
 import type { Context } from '../../context';
-import { CityRow, GymRow } from '../../db/entities';
+import { CityRow } from '../../db/entities';
+import { columnsOf, queryPrepared } from '../../db/prepared';
+import { GYM_FIELDS, presentCity } from './present';
+
+export { nearbyMetroIds } from './cities/atlas';
+
+async function findCityRow(
+  { db }: Context,
+  id: number
+): Promise<(CityRow & { metroName: string }) | undefined> {
+  const [city] = await queryPrepared<CityRow & { metroName: string }>(
+    db,
+    `SELECT ${columnsOf(db, CityRow, 'city')}, metro.name AS "metroName"
+     FROM cities city JOIN cities metro ON metro.id = city.metro_id
+     WHERE city.id = $1`,
+    [id]
+  );
+  return city;
+}
 
 export async function findCity(
   ctx: Context,
   id: number | null
 ): Promise<City | null> {
-  const city = id === null ? null : await ctx.db.findOneBy(CityRow, { id });
-  if (!city) return null;
+  const city = id === null ? undefined : await findCityRow(ctx, id);
+  return city ? presentCity(city, city.metroName) : null;
+}
 
-  const metro =
-    city.metroId === city.id
-      ? null
-      : await ctx.db.findOneBy(CityRow, { id: city.metroId });
-  const { name, region, country, timeZone, lat, lng } = city;
-  return {
-    kind: 'city',
-    id: String(id),
-    name,
-    region,
-    country,
-    timeZone,
-    lat,
-    lng,
-    partOf: metro?.name ?? null,
-  };
+/** The place that a call's `cityId` names. */
+export async function requireCity(
+  ctx: Context,
+  cityId: string
+): Promise<CityRow> {
+  const city = await findCityRow(ctx, Number(cityId));
+  if (!city) throw Refusal.ofField('cityId', 'Pick your city from the list.');
+  return city;
 }
 
 export async function findGyms(
@@ -35,21 +46,12 @@ export async function findGyms(
   const wanted = ids.filter((id) => id !== null);
   if (wanted.length === 0) return new Map();
 
-  const gyms = await ctx.db
-    .createQueryBuilder(GymRow, 'gym')
-    .innerJoin(CityRow, 'city', 'city.id = gym.cityId')
-    .select([
-      "'gym' AS kind",
-      'gym.id AS id',
-      'gym.name AS name',
-      'gym.address AS address',
-      'gym.lat AS lat',
-      'gym.lng AS lng',
-      'city.name AS "cityName"',
-      'city.timeZone AS "timeZone"',
-    ])
-    .where('gym.id = ANY(:wanted)', { wanted })
-    .getRawMany<Gym>();
+  const gyms = await queryPrepared<Gym>(
+    ctx.db,
+    `SELECT ${GYM_FIELDS} FROM gyms gym JOIN cities city ON city.id = gym.city_id
+     WHERE gym.id = ANY($1)`,
+    [wanted]
+  );
   return new Map(gyms.map((gym) => [gym.id, gym]));
 }
 

@@ -1,0 +1,60 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { EntityManager } from 'typeorm';
+
+import type { GymRow } from '../../../db/entities';
+import { plainKey, plainWords } from '../spelling';
+
+type GymFields = Pick<GymRow, 'cityId' | 'name' | 'address'> &
+  Partial<Pick<GymRow, 'id' | 'lat' | 'lng' | 'key' | 'imported'>> & {
+    chain?: string;
+  };
+
+/** Hashed, because a long text in Latin letters may not fit an index. */
+export function gymKey(...texts: string[]): string {
+  return createHash('sha1')
+    .update(texts.map(plainKey).join('|'))
+    .digest('base64url');
+}
+
+/** Each text as words and run together, so that "puregym" finds Pure Gym. */
+function searchTextOf(texts: string[]): string {
+  const terms = texts.flatMap((text) => {
+    const words = plainWords(text);
+    return [words.join(''), ...words.slice(1)];
+  });
+  return ` ${terms.join(' ').trim()}`;
+}
+
+export function newGymRow({ chain = '', ...gym }: GymFields): GymRow {
+  return {
+    id: randomUUID(),
+    key: gymKey(gym.name, gym.address),
+    searchText: searchTextOf([gym.name, gym.address, chain]),
+    imported: false,
+    memberCount: 0,
+    ...gym,
+    lat: gym.lat ?? null,
+    lng: gym.lng ?? null,
+  };
+}
+
+/**
+ * Stores gyms and gives their ids. Where the city already has one with that
+ * key, it stays as it is, but for taking the pin if it had none.
+ */
+export async function storeGyms(
+  db: EntityManager,
+  gyms: GymRow[]
+): Promise<string[]> {
+  const stored = await db.query<{ id: string }[]>(
+    `INSERT INTO gyms (id, city_id, name, address, lat, lng, key, search_text, imported)
+     SELECT * FROM json_to_recordset($1) AS gym (
+       id uuid, "cityId" int, name text, address text, lat float8, lng float8,
+       key text, "searchText" text, imported boolean)
+     ON CONFLICT (city_id, key) DO UPDATE SET
+       lat = coalesce(gyms.lat, excluded.lat), lng = coalesce(gyms.lng, excluded.lng)
+     RETURNING id`,
+    [JSON.stringify(gyms)]
+  );
+  return stored.map(({ id }) => id);
+}
