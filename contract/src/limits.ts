@@ -45,5 +45,7 @@ export const LIMITS = {
   reportMessages: 20,
   reportersToHide: 3,
 
+  devices: 10,
+
   jsonBodyBytes: 32 * 1024,
 } as const;

@@ -3,6 +3,7 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 
 import { chatEmitter } from '../../../dev/src/standIns/chatEmitter';
+import { localPush } from '../../../dev/src/standIns/localPush';
 import { memoryServer } from '../../../dev/src/standIns/memoryServer';
 import { SAMPLE_ME } from '../../../dev/src/standIns/samples';
 import { Repfellow } from '../../src/Repfellow';
@@ -31,11 +32,7 @@ export function testPhone({ signedIn = true, ...overrides } = {}) {
         return () => {};
       },
     },
-    push: {
-      register: jest.fn(),
-      unregister: jest.fn(),
-      onReceive: () => () => {},
-    },
+    push: localPush(server.api),
     vault: {
       read: async () => saved,
       write: async (login) => void (saved = login),

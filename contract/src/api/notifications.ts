@@ -6,6 +6,8 @@ import type { RouteTable } from './route';
 
 /** What a push, or the in-app banner in its place, says and opens. */
 export const Notice = z.object({
+  /** The same over the socket and in the push, so that the app shows it once. */
+  id: z.string(),
   type: z.enum(NOTICE_TYPES),
   title: z.string(),
   body: z.string(),
@@ -15,6 +17,7 @@ export const Notice = z.object({
   }),
 });
 export type Notice = z.infer<typeof Notice>;
+export type NoticeContent = Omit<Notice, 'id'>;
 
 export const NoticeSwitches = z.object({
   buddies: z.boolean(),
@@ -42,6 +45,13 @@ export const notificationRoutes = {
       token: storableString().min(1).max(512),
       platform: z.enum(PLATFORMS),
     }),
+    output: nothing,
+  },
+  unregisterDevice: {
+    method: 'DELETE',
+    path: '/devices',
+    summary: 'Stop the pushes that this login registered.',
+    input: nothing,
     output: nothing,
   },
   getNoticeSwitches: {

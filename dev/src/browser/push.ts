@@ -1,10 +1,25 @@
-import type { PushService } from '@repfellow/app/src/services/push';
+import type {
+  PushPermission,
+  PushService,
+} from '@repfellow/app/src/services/push';
 import type { Backend } from '@repfellow/contract';
 
-export function browserPush(_api: Backend): PushService {
-  return {
-    register: async () => {},
-    unregister: async () => {},
-    onReceive: () => () => {},
-  };
+import { localPush } from '../standIns/localPush';
+
+/** Each tab is a phone. `GET /dev/pushes?token=` with its `pushToken` lists what it got. */
+export function browserPush(api: Backend): PushService {
+  const token = sessionStorage.getItem('pushToken') ?? crypto.randomUUID();
+  sessionStorage.setItem('pushToken', token);
+
+  return localPush(api, {
+    token,
+    answer: 'granted',
+    get permission() {
+      const saved = sessionStorage.getItem('pushPermission');
+      return (saved ?? 'askable') as PushPermission;
+    },
+    set permission(permission) {
+      sessionStorage.setItem('pushPermission', permission);
+    },
+  });
 }

@@ -1,6 +1,6 @@
-import type { Notice, PhonePlatform } from '@repfellow/contract';
+import type { NoticeContent, PhonePlatform } from '@repfellow/contract';
 
-export interface Push extends Notice {
+export interface Push extends NoticeContent {
   token: string;
   platform: PhonePlatform;
   /** A repeat with the same id replaces the first on the phone. */

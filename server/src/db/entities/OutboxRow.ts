@@ -9,17 +9,26 @@ import {
 
 import { UserRow } from './UserRow';
 
-/** A notice for one member, written with the change that it tells of. */
+/** A notice for one member, written with the change that it tells of and deleted once sent. */
 @Entity('outbox')
-@Index(['dueAt'], { where: 'sent_at IS NULL' })
+@Index(['dueAt'])
 @Index(['sessionId'], { where: 'session_id IS NOT NULL' })
 export class OutboxRow {
   @PrimaryGeneratedColumn('identity', { type: 'bigint' })
   id!: string;
 
+  /** The collapse id, which a notice shares with its retries. */
+  @Column('uuid')
+  noticeId!: string;
+
   @Column('uuid')
   @ForeignKey(() => UserRow)
+  @Index()
   userId!: string;
+
+  @Column('uuid', { nullable: true })
+  @Index()
+  fromId!: string | null;
 
   @Column('text')
   type!: NoticeType;
@@ -43,6 +52,14 @@ export class OutboxRow {
   @Column('timestamptz')
   expiresAt!: Date;
 
+  /** While a server sends it. This goes by PostgreSQL's clock, the one that all servers share. */
   @Column('timestamptz', { nullable: true })
-  sentAt!: Date | null;
+  leasedUntil!: Date | null;
+
+  /** Makes the row a retry, for this one phone. */
+  @Column('text', { nullable: true })
+  deviceToken!: string | null;
+
+  @Column('smallint', { default: 0 })
+  failures!: number;
 }

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { useAttempt } from '../../hooks/useAttempt';
+import { setNoticeSwitch, useNoticeSwitches } from '../../store/noticeSwitches';
+import { usePushState } from '../../store/pushes';
+import { Column, Loadable, Panel, SwitchRow } from '../ui';
+import { NOTICE_KINDS, type NoticeKind } from './noticeKinds';
+import { NotificationsAsk } from './NotificationsAsk';
+
+export function NoticeSwitchesPanel(): ReactElement {
+  const query = useNoticeSwitches();
+  const pushesArrive = usePushState(
+    ({ permission, tokenMissing }) => permission === 'granted' && !tokenMissing
+  );
+
+  return (
+    <Column gap="sm">
+      {!pushesArrive && <NotificationsAsk />}
+      <Panel rows>
+        <Loadable query={query}>
+          {(switches) =>
+            NOTICE_KINDS.map((kind) => (
+              <KindSwitch key={kind.name} {...kind} on={switches[kind.name]} />
+            ))
+          }
+        </Loadable>
+      </Panel>
+    </Column>
+  );
+}
+
+function KindSwitch({
+  name,
+  on,
+  ...content
+}: NoticeKind & { on: boolean }): ReactElement {
+  const change = useAttempt((value: boolean) => setNoticeSwitch(name, value));
+  return (
+    <SwitchRow
+      {...content}
+      value={on}
+      disabled={change.busy}
+      onChange={change.run}
+    />
+  );
+}
