@@ -5,3 +5,4 @@ export { AddInvites } from './1799360120490-AddInvites';
 export { AddAccountsAndSafety } from './1799360180594-AddAccountsAndSafety';
 export { Places } from './1799360192655-Places';
 export { CountGymMembers } from './1799360192940-CountGymMembers';
+export { Notices } from './1799360202923-Notices';

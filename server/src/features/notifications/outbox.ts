@@ -1,6 +1,6 @@
 import type { NoticeContent } from '@repfellow/contract';
 import { addHours } from 'date-fns';
-import { In } from 'typeorm';
+import { In, IsNull } from 'typeorm';
 
 import type { Action } from '../../context';
 import { OutboxRow } from '../../db/entities';
@@ -60,6 +60,20 @@ async function stopRetries(
     `DELETE FROM outbox WHERE session_id = $1 AND user_id = $2 AND type = 'session'
        AND (failures > 0 OR leased_until IS NOT NULL)`,
     [sessionId, userId]
+  );
+}
+
+/** Moves a member's reminder, unless it has left already. */
+export async function retimeReminder(
+  tx: Action,
+  sessionId: string,
+  userId: string,
+  dueAt: Date
+): Promise<void> {
+  await tx.db.update(
+    OutboxRow,
+    { sessionId, userId, type: 'reminder', leasedUntil: IsNull(), failures: 0 },
+    { dueAt }
   );
 }
 
