@@ -32,6 +32,7 @@ async function announceOnceADay(
     tx,
     buddies.map(({ userId, chatId }) => ({
       userId,
+      fromId: member.id,
       type: 'ready_today',
       title: `${member.displayName} is ready today`,
       body: 'Free too? Plan a workout together.',
