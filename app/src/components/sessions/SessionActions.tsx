@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import {
+  openActions,
+  type Session,
+  type SessionAction,
+} from '@repfellow/contract';
+
+import { useFromNow } from '../../store/clock';
+import { useMe } from '../../store/me';
+import { Row } from '../ui';
+import { AnswerButtons } from './AnswerButtons';
+import { CancelButton } from './CancelButton';
+import { MoveButton } from './MoveButton';
+import { PendingMove } from './PendingMove';
+
+interface Props {
+  session: Session;
+  /** Only the answer or the Done that the session waits for. */
+  brief?: boolean;
+}
+
+function useIsOpen(action: SessionAction, session: Session): boolean {
+  const { id } = useMe();
+  return useFromNow((now) => openActions(session, id, now).includes(action));
+}
+
+/** A button for each step that the session's state machine allows me now. */
+export function SessionActions({ session, brief }: Props): ReactElement {
+  const canAnswer = useIsOpen('confirm', session);
+  const canMove = useIsOpen('move', session);
+  const canCancel = useIsOpen('cancel', session);
+
+  return (
+    <>
+      <PendingMove session={session} />
+      {canAnswer && <AnswerButtons session={session} />}
+      {!brief && (canMove || canCancel) && (
+        <Row wrap gap="xs">
+          {canMove && <MoveButton session={session} />}
+          {canCancel && <CancelButton session={session} />}
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { serverNow } from '../../store/clock';
+import { colors, radius, spacing } from '../../theme';
+import { daysFrom, showDay, showTime } from '../../utils/dates';
+import { showStart } from '../../utils/sessionTimes';
+import { AppText, Column, Row, Tappable } from '../ui';
+
+interface Props {
+  title?: string;
+  starts: string[];
+  timeZone: string;
+  value: string;
+  onChange: (startAt: string) => void;
+}
+
+export function SuggestedStarts({
+  title = 'You are both free',
+  starts,
+  timeZone,
+  value,
+  onChange,
+}: Props): ReactElement | null {
+  if (starts.length === 0) return null;
+  return (
+    <Column gap="sm">
+      <AppText variant="strong">{title}</AppText>
+      <Row wrap role="radiogroup" aria-label={title}>
+        {starts.map((start) => {
+          const selected = start === value;
+          return (
+            <Tappable
+              key={start}
+              role="radio"
+              aria-checked={selected}
+              aria-label={showStart(start, timeZone)}
+              onPress={() => onChange(start)}
+              style={[styles.tile, selected && styles.selected]}
+            >
+              <AppText variant="small" color={selected ? 'onTint' : 'muted'}>
+                {daysFrom(serverNow(), start, timeZone) === 0
+                  ? 'Today'
+                  : showDay(start, timeZone)}
+              </AppText>
+              <AppText variant="heading" color={selected ? 'onTint' : 'text'}>
+                {showTime(start, timeZone)}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: '31%',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radius.md,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.tint },
+});
