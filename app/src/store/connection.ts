@@ -46,7 +46,10 @@ export function stayConnected(): () => void {
       if (socketOpen) void refreshLists(...LIST_NAMES);
     }),
     useConnection.subscribe(({ reachable }, before) => {
-      if (reachable && !before.reachable) chat.open();
+      if (reachable === before.reachable) return;
+      // A socket that lost its network looks open until a ping is missed.
+      if (!reachable) chat.close();
+      chat.open();
     }),
   ];
   chat.open();

@@ -65,9 +65,15 @@ export function socketChannel(serverUrl: string): ChatChannel {
     async sendMessage(message) {
       // Socket.IO would buffer it, and might send it for the next account.
       if (!socket.connected) throw new Unreachable('The socket is closed.');
+      const { engine } = socket.io;
       const ack = (await socket
         .timeout(ACK_TIMEOUT_MS)
-        .emitWithAck('message', message)) as MessageAck;
+        .emitWithAck('message', message)
+        .catch((cause: Error) => {
+          // Silence means a dead line, which closing makes Socket.IO replace.
+          engine.close();
+          throw new Unreachable(cause.message);
+        })) as MessageAck;
       if ('message' in ack) return SERVER_EVENTS.message.parse(ack.message);
       throw ack.error.code === 'unavailable'
         ? new Error(ack.error.message)
