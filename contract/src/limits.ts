@@ -33,6 +33,7 @@ export const LIMITS = {
   retryAfterLapseDays: 7,
 
   message: 1000,
+  messagePage: 50,
 
   durationMin: { min: 15, max: 240 },
   seriesWeeks: { min: 2, max: 26 },

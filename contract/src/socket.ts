@@ -40,6 +40,8 @@ export const SERVER_EVENTS = {
     chatId: z.string(),
     userId: z.string(),
     messageId: z.string(),
+    seq: z.int(),
+    at: instant,
   }),
   session_card: Session,
   changed: z.object({ lists: z.array(z.enum(LIST_NAMES)) }),

@@ -1,17 +1,8 @@
 import { z } from 'zod';
 
 import { cursor, nothing, pageOf, uuid } from '../fields';
-import { Message } from './chats';
-import { Person } from './people';
+import { ChatSummary } from './chats';
 import type { RouteTable } from './route';
-
-export const Buddy = z.object({
-  chatId: z.string(),
-  user: Person,
-  lastMessage: Message.nullable(),
-  unreadCount: z.int(),
-});
-export type Buddy = z.infer<typeof Buddy>;
 
 export const buddyRoutes = {
   listBuddies: {
@@ -19,7 +10,7 @@ export const buddyRoutes = {
     path: '/buddies',
     summary: 'My buddies: Ready Today first, then by latest message.',
     input: z.object({ cursor }),
-    output: pageOf(Buddy),
+    output: pageOf(ChatSummary),
   },
   removeBuddy: {
     method: 'DELETE',

@@ -4,8 +4,10 @@ import {
   isRefusal,
   type Outage,
   parseInput,
+  Refusal,
   type RefusalBody,
 } from '@repfellow/contract';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { Server, Socket } from 'socket.io';
 
 import type { Context } from '../context';
@@ -19,7 +21,16 @@ type AnyHandler = (
   payload: unknown
 ) => Promise<object | void>;
 
-/** Signs each socket in, and serves the contract's events on it. */
+interface Line {
+  userId: string;
+  tokenHash: string;
+  /** When the token was last checked, which also records the member's activity. */
+  checkedAt: number;
+  /** The socket's latest event, which the next one waits for. */
+  turn?: Promise<unknown>;
+}
+
+/** Signs each socket in, and serves the contract's events on it in the order sent. */
 export function serveSockets(
   io: Server,
   ctx: Context,
@@ -31,12 +42,36 @@ export function serveSockets(
     return OUTAGE;
   }
 
+  async function checkToken(socket: Socket): Promise<void> {
+    const checkedAt = +ctx.clock.now();
+    const { member, tokenHash } = await authenticate(ctx, tokenOf(socket));
+    Object.assign(socket.data, { userId: member.id, tokenHash, checkedAt });
+  }
+
+  async function serve(
+    socket: Socket,
+    event: ClientEvent,
+    payload: unknown
+  ): Promise<object | void> {
+    if (!Object.hasOwn(CLIENT_EVENTS, event))
+      throw new Refusal('invalid_input', 'There is no such event.');
+
+    const line = socket.data as Line;
+    // Counted on arrival, so that a flood never waits in line.
+    await ctx.throttle.countEvent(event, line.userId);
+    const input = parseInput(CLIENT_EVENTS[event], payload);
+
+    const handle = async (): Promise<object | void> => {
+      if (Math.abs(+ctx.clock.now() - line.checkedAt) >= millisecondsInMinute)
+        await checkToken(socket);
+      return (handlers[event] as AnyHandler)(ctx, line.userId, input);
+    };
+    return (line.turn = line.turn?.then(handle, handle) ?? handle());
+  }
+
   io.use((socket, next) => {
-    authenticate(ctx, tokenOf(socket)).then(
-      ({ member, tokenHash }) => {
-        socket.data = { userId: member.id, tokenHash };
-        next();
-      },
+    checkToken(socket).then(
+      () => next(),
       (error: unknown) => {
         const data = describe(error);
         next(Object.assign(new Error(data.message), { data }));
@@ -45,29 +80,24 @@ export function serveSockets(
   });
 
   io.on('connection', (socket) => {
-    const { userId, tokenHash } = socket.data as {
-      userId: string;
-      tokenHash: string;
-    };
-    void socket.join([userId, tokenHash]);
+    const line = socket.data as Line;
+    void socket.join([line.userId, line.tokenHash]);
     socket.emit('clock', { now: ctx.clock.now().toISOString() });
+    // A token that ended during the handshake found no socket in these rooms to close.
+    line.turn = checkToken(socket).catch(() => socket.disconnect(true));
 
-    for (const event of Object.keys(CLIENT_EVENTS) as ClientEvent[]) {
-      socket.on(event, async (...args: unknown[]) => {
-        let answer: object | void;
-        try {
-          answer = await (handlers[event] as AnyHandler)(
-            ctx,
-            userId,
-            parseInput(CLIENT_EVENTS[event], args[0])
-          );
-        } catch (error) {
-          answer = { error: describe(error) };
-        }
-        const acknowledge = args.at(-1);
-        if (typeof acknowledge === 'function') acknowledge(answer ?? {});
-      });
-    }
+    socket.onAny(async (event: ClientEvent, ...args: unknown[]) => {
+      const last = args.at(-1);
+      const acknowledge = typeof last === 'function' ? last : undefined;
+      try {
+        const answer = await serve(socket, event, args[0]);
+        acknowledge?.(answer ?? {});
+      } catch (error) {
+        const body = describe(error);
+        acknowledge?.({ error: body });
+        if (body.code === 'unauthenticated') socket.disconnect(true);
+      }
+    });
   });
 }
 

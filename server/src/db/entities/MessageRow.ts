@@ -1,5 +1,12 @@
 import type { MessageType } from '@repfellow/contract';
-import { Column, Entity, ForeignKey, PrimaryColumn, Unique } from 'typeorm';
+import {
+  Column,
+  Entity,
+  ForeignKey,
+  Index,
+  PrimaryColumn,
+  Unique,
+} from 'typeorm';
 
 import { ChatRow } from './ChatRow';
 import { SessionRow } from './SessionRow';
@@ -7,6 +14,7 @@ import { UserRow } from './UserRow';
 
 @Entity('messages')
 @Unique(['chatId', 'seq'])
+@Index(['chatId', 'senderId', 'seq'])
 export class MessageRow {
   @PrimaryColumn('uuid')
   id!: string;

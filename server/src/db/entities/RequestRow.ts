@@ -16,6 +16,7 @@ import { UserRow } from './UserRow';
 @Index(['fromId', 'toId'])
 @Index(['fromId', 'askAgainAt'])
 @Index(['fromId', 'countsUntil'])
+@Index(['fromId', 'expiresAt'], { where: "status = 'pending'" })
 @Index(['toId', 'expiresAt'], { where: "status = 'pending'" })
 export class RequestRow {
   @PrimaryColumn('uuid')

@@ -6,3 +6,4 @@ export { AddAccountsAndSafety } from './1799360180594-AddAccountsAndSafety';
 export { Places } from './1799360192655-Places';
 export { CountGymMembers } from './1799360192940-CountGymMembers';
 export { Notices } from './1799360202923-Notices';
+export { AddReadMarks } from './1799360318380-AddReadMarks';

@@ -1,5 +1,14 @@
 import type { Feature } from '../../feature';
+import { readHistory } from './history';
+import { sendText } from './send';
+import { markRead, showTyping } from './signals';
+import { getChat, listChats } from './summaries';
 
 export const chat: Feature = {
-  routes: {},
+  routes: {
+    listPastChats: (ctx, { cursor }) => listChats(ctx, { open: false, cursor }),
+    getChat,
+    listMessages: readHistory,
+  },
+  events: { message: sendText, typing: showTyping, read: markRead },
 };

@@ -1,0 +1,52 @@
+import type { FindOptionsWhere } from 'typeorm';
+
+import type { Action } from '../../context';
+import { BuddyRow } from '../../db/entities';
+import { otherOf, pairOf } from '../../db/pair';
+import { openChat } from '../chat/lifecycle';
+import { awardFirstBuddy } from '../rewards/award';
+
+function linksOf(
+  userId: string,
+  otherId?: string
+): FindOptionsWhere<BuddyRow>[] {
+  return otherId
+    ? [pairOf(userId, otherId)]
+    : [{ firstId: userId }, { secondId: userId }];
+}
+
+/** Has the member's and their buddies' open apps fetch all that a link affects. */
+export async function announceToBuddies(
+  tx: Action,
+  userId: string,
+  otherId?: string
+): Promise<void> {
+  const links = await tx.db.findBy(BuddyRow, linksOf(userId, otherId));
+  const members = [userId, ...links.map((link) => otherOf(link, userId))];
+  tx.afterCommit(() => tx.live.changed(members, 'buddies', 'chats', 'members'));
+}
+
+/** Makes two members buddies, and gives their chat's id. */
+export async function startBuddyLink(
+  tx: Action,
+  userId: string,
+  otherId: string
+): Promise<string> {
+  const pair = pairOf(userId, otherId);
+  const chatId = await openChat(tx, pair);
+  await tx.db.insert(BuddyRow, { ...pair, chatId, createdAt: tx.now });
+  await awardFirstBuddy(tx, userId);
+  await awardFirstBuddy(tx, otherId);
+  await announceToBuddies(tx, userId, otherId);
+  return chatId;
+}
+
+/** Ends the member's link with one buddy, or with all. Their chats become read-only. */
+export async function endBuddyLinks(
+  tx: Action,
+  userId: string,
+  otherId?: string
+): Promise<void> {
+  await announceToBuddies(tx, userId, otherId);
+  await tx.db.delete(BuddyRow, linksOf(userId, otherId));
+}
