@@ -11,6 +11,7 @@ export const RATE_LIMITS = {
   codeTries: { perAccount: 30, minutes: 1440 },
   uploads: { perAccount: 60, perAddress: 2000, minutes: 60 },
   addedGyms: { perAccount: 10, perAddress: 300, minutes: 1440 },
+  plans: { perAccount: 60, perAddress: 3000, minutes: 60 },
   inviteCodes: { perAccount: 30, perAddress: 1000, minutes: 60 },
   reports: { perAccount: 20, perAddress: 300, minutes: 1440 },
 } satisfies Record<string, RateLimit>;

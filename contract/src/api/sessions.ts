@@ -90,6 +90,10 @@ export const PlanHints = z.object({
   gyms: z.array(Gym),
   durationMin: z.int(),
   workoutType: z.string(),
+  /** With `repeatOf`: that session again, at its next weekday and time. */
+  repeat: z
+    .object({ startAt: instant, notes: z.string(), weeks: z.int().nullable() })
+    .nullable(),
 });
 export type PlanHints = z.infer<typeof PlanHints>;
 
@@ -97,8 +101,9 @@ export const Agenda = z.object({
   /** My city's zone, and the start of this ISO week in it. */
   timeZone: z.string(),
   weekStart: instant,
-  /** This week's days (YYYY-MM-DD) with a proposed, confirmed or completed session. */
-  busyDays: z.array(z.string()),
+  /** This week's open proposals, confirmed and completed sessions, by start. */
+  thisWeek: z.array(Session),
+  /** Those of them that count toward my weekly bonus. */
   completedThisWeek: z.int(),
   /** Proposals (a series once) and moves that wait for my answer. */
   awaitingAnswer: z.array(Session),
@@ -117,13 +122,14 @@ export const sessionRoutes = {
     method: 'GET',
     path: '/chats/:id/plan',
     summary: 'Suggested times and defaults for a session with this buddy.',
-    input: byId,
+    input: byId.extend({ repeatOf: uuid.optional() }),
     output: PlanHints,
   },
   proposeSession: {
     method: 'POST',
     path: '/sessions',
     summary: 'Propose a session, or a weekly series (which gives its first).',
+    rateLimit: 'plans',
     input: Proposal,
     output: Session,
   },
@@ -173,6 +179,7 @@ export const sessionRoutes = {
     method: 'POST',
     path: '/sessions/:id/move',
     summary: 'Suggest another time.',
+    rateLimit: 'plans',
     input: byId.extend({ startAt, allowClash }),
     output: Session,
   },

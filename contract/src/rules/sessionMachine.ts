@@ -83,7 +83,7 @@ export function transition<Facts extends Tracked>(
 ): Facts {
   const session = sessionAsOf(stored, now);
   const standing = standingOf(session, step.byId, now);
-  if (isRepeat(session, step)) return stored;
+  if (isRepeatedStep(session, step)) return stored;
   if (!OPTIONS[standing].open.includes(step.type))
     throw new Refusal('invalid_state', whyClosed(session, standing, step));
 
@@ -91,7 +91,8 @@ export function transition<Facts extends Tracked>(
   return changes ? { ...session, ...changes } : stored;
 }
 
-function isRepeat(session: Tracked, step: SessionStep): boolean {
+/** Whether this very step has already taken effect. */
+export function isRepeatedStep(session: Tracked, step: SessionStep): boolean {
   switch (step.type) {
     case 'confirm':
     case 'decline':

@@ -84,16 +84,17 @@ export function standingOf(
     : 'move_needs_my_answer';
 }
 
+export function latestStart(now: Date): Date {
+  return new Date(new Date(now).setUTCFullYear(now.getUTCFullYear() + 1));
+}
+
 /** Why a session can't start then, if it can't. */
 export function startProblem(
   startAt: string | Date,
   now: Date
 ): string | undefined {
   if (isReached(startAt, now)) return 'That time has passed. Pick a later one.';
-
-  const horizon = new Date(now);
-  horizon.setUTCFullYear(now.getUTCFullYear() + 1);
-  return isReached(startAt, horizon)
+  return isReached(startAt, latestStart(now))
     ? undefined
     : 'You can plan up to a year ahead.';
 }

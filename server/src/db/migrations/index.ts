@@ -7,3 +7,4 @@ export { Places } from './1799360192655-Places';
 export { CountGymMembers } from './1799360192940-CountGymMembers';
 export { Notices } from './1799360202923-Notices';
 export { AddReadMarks } from './1799360318380-AddReadMarks';
+export { PlanSessions } from './1799360327449-PlanSessions';

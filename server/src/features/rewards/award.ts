@@ -1,3 +1,5 @@
+import { POINTS } from '@repfellow/contract';
+
 import type { Action } from '../../context';
 import { PointEventRow, UserRow } from '../../db/entities';
 
@@ -24,7 +26,7 @@ export function awardFirstBuddy(tx: Action, userId: string): Promise<void> {
     userId,
     reason: 'first_buddy',
     occasion: '',
-    points: 5,
+    points: POINTS.first_buddy,
     sessionId: null,
   });
 }

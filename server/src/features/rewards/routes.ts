@@ -1,5 +1,6 @@
 import type { Feature } from '../../feature';
+import { getRewards } from './history';
 
 export const rewards: Feature = {
-  routes: {},
+  routes: { getRewards },
 };
