@@ -38,3 +38,10 @@ export function queue(
     )
   );
 }
+
+/** A promise that the test resolves when it chooses. */
+export function gate<Value>() {
+  let open!: (value: Value) => void;
+  const opened = new Promise<Value>((resolve) => (open = resolve));
+  return { open, opened };
+}

@@ -1,0 +1,60 @@
+import {
+  type ClientHttp2Session,
+  connect,
+  type IncomingHttpHeaders,
+  type OutgoingHttpHeaders,
+} from 'node:http2';
+import { text } from 'node:stream/consumers';
+
+const KEEP_ALIVE_MS = 60_000;
+
+export interface ApnsAnswer {
+  status: number;
+  reason: string;
+  retryAfter?: string;
+}
+
+type Post = (
+  headers: OutgoingHttpHeaders,
+  payload: object,
+  signal: AbortSignal
+) => Promise<ApnsAnswer>;
+
+/** One lasting HTTP/2 connection, as Apple asks, opened again when it ends. */
+export function apnsConnection(origin: string): Post {
+  let current: ClientHttp2Session | undefined;
+
+  function open(): ClientHttp2Session {
+    // APNs allows a single stream until it has seen a valid provider token.
+    const connection = connect(origin, { peerMaxConcurrentStreams: 1 });
+    connection.on('connect', (_, socket) =>
+      socket.setKeepAlive(true, KEEP_ALIVE_MS)
+    );
+    // Each open request fails with the same error, and reports it.
+    connection.on('error', () => {});
+    connection.unref();
+    return connection;
+  }
+
+  return async (headers, payload, signal) => {
+    if (!current || current.closed || current.destroyed) current = open();
+    const connection = current;
+    try {
+      let answer: IncomingHttpHeaders | undefined;
+      const stream = connection
+        .request({ ':method': 'POST', ...headers }, { signal })
+        .once('response', (received) => (answer = received))
+        .end(JSON.stringify(payload));
+      const body = await text(stream);
+      if (!answer) throw new Error('APNs ended the request with no answer.');
+
+      const { reason = '' } = JSON.parse(body || '{}') as { reason?: string };
+      const status = Number(answer[':status']);
+      return { status, reason, retryAfter: answer['retry-after'] };
+    } catch (error) {
+      // It may have died silently. Its other requests can still finish.
+      connection.close();
+      throw error;
+    }
+  };
+}
