@@ -23,6 +23,7 @@ export * from './refusal';
 export * from './rules/age';
 export * from './rules/inviteCodes';
 export * from './rules/masks';
+export * from './rules/match';
 export * from './rules/points';
 export * from './rules/sessionMachine';
 export * from './rules/sessionStanding';

@@ -36,6 +36,8 @@ export const Candidate = Person.extend({
   level: z.enum(LEVELS),
   cardUrl: z.string().nullable(),
   score: z.int(),
+  /** Their city's name, where it isn't mine. */
+  otherCity: z.string().nullable(),
   shared: z.object({
     gym: z.boolean(),
     goals: z.array(z.enum(GOALS)),
@@ -45,6 +47,15 @@ export const Candidate = Person.extend({
 });
 export type Candidate = z.infer<typeof Candidate>;
 
+const Relationship = z.discriminatedUnion('kind', [
+  z.object({ kind: z.enum(['self', 'stranger']) }),
+  z.object({
+    kind: z.enum(['request_sent', 'request_received']),
+    requestId: z.string(),
+  }),
+  z.object({ kind: z.literal('buddy'), chatId: z.string() }),
+]);
+
 export const MemberProfile = Candidate.extend({
   bio: z.string(),
   photos: z.array(Photo),
@@ -53,6 +64,16 @@ export const MemberProfile = Candidate.extend({
   slots: z.array(slot),
   gym: Gym.nullable(),
   sessionsDone: z.int(),
+  active: z.enum(['today', 'this_week', 'this_month']).nullable(),
+  /** They add up to `score`. */
+  scoreParts: z.object({
+    gym: z.int(),
+    goals: z.int(),
+    level: z.int(),
+    styles: z.int(),
+    slots: z.int(),
+  }),
+  relationship: Relationship,
 });
 export type MemberProfile = z.infer<typeof MemberProfile>;
 
@@ -68,7 +89,7 @@ export const discoverRoutes = {
     method: 'GET',
     path: '/users/:id',
     summary: 'The profile of someone I may see.',
-    input: z.object({ id: uuid }),
+    input: z.object({ id: uuid, inviteCode: inviteCode.optional() }),
     output: MemberProfile,
   },
   skip: {

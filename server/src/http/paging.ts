@@ -5,6 +5,13 @@ export function writeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
 }
 
+export function malformedCursor(): Refusal {
+  return Refusal.ofField(
+    'cursor',
+    'This page can’t be found. Reload the list.'
+  );
+}
+
 /** The schema must admit only what the query's column types can hold. */
 export function readCursor<Schema extends z.ZodType>(
   schema: Schema,
@@ -16,10 +23,7 @@ export function readCursor<Schema extends z.ZodType>(
       JSON.parse(Buffer.from(cursor, 'base64url').toString())
     );
   } catch {
-    throw Refusal.ofField(
-      'cursor',
-      'This page can’t be found. Reload the list.'
-    );
+    throw malformedCursor();
   }
 }
 

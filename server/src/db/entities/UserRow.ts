@@ -1,11 +1,15 @@
 import type { AccountState, Audience, Gender, Role } from '@repfellow/contract';
-import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 
 import { CityRow } from './CityRow';
 import { GymRow } from './GymRow';
 
 /** An account with its profile, in one row so that Discover ranks without a join. */
 @Entity('users')
+@Index('users_kind_idx', { synchronize: false })
+@Index(['gymId'])
+@Index(['metroId', 'readyTodayUntil'])
+@Index(['role'], { where: "role = 'moderator'" })
 export class UserRow {
   @PrimaryColumn('uuid')
   id!: string;
@@ -91,4 +95,8 @@ export class UserRow {
 
   @Column('int', { default: 0 })
   sessionsDone!: number;
+
+  /** Seals this member's Discover cursors. It never leaves the server. */
+  @Column('bytea', { default: () => 'uuid_send(gen_random_uuid())' })
+  cursorKey!: Buffer;
 }

@@ -6,5 +6,7 @@ export { AddAccountsAndSafety } from './1799360180594-AddAccountsAndSafety';
 export { Places } from './1799360192655-Places';
 export { CountGymMembers } from './1799360192940-CountGymMembers';
 export { Notices } from './1799360202923-Notices';
+export { IndexKinds } from './1799360307679-IndexKinds';
 export { AddReadMarks } from './1799360318380-AddReadMarks';
 export { PlanSessions } from './1799360327449-PlanSessions';
+export { IndexDiscover } from './1799360349163-IndexDiscover';
