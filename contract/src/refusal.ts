@@ -53,6 +53,9 @@ export class Refusal extends Error {
   }
 }
 
+/** Something that the server relies on failed, and the same call may work later. The message is fit to show. */
+export class Unavailable extends Error {}
+
 export function isRefusal(
   error: unknown,
   code?: RefusalCode

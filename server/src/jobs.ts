@@ -5,7 +5,9 @@ export interface Job {
   name: string;
   everyMs: number;
   /** Does all that is due by the context's clock. */
-  run(ctx: Context): Promise<void>;
+  run(ctx: Context, stopping: AbortSignal): Promise<void>;
+  /** Waits for work that `run` left going. */
+  finish?(ctx: Context): Promise<void>;
 }
 
 export interface JobRunner {
@@ -20,7 +22,14 @@ export function jobRunner(ctx: Context, jobs: Job[]): JobRunner {
   const latest = new Map<Job, Promise<void>>();
   const waiting = new Set<Job>();
   let timers: NodeJS.Timeout[] = [];
-  let stopped = false;
+  const stopping = new AbortController();
+
+  const logFailure =
+    (job: Job) =>
+    (err: unknown): void =>
+      ctx.log.error({ err, job: job.name }, 'job failed');
+  const finish = async (job: Job): Promise<void> =>
+    job.finish?.(ctx).catch(logFailure(job));
 
   // A job never overlaps itself, and calls during a run share the next one.
   function request(job: Job): Promise<void> {
@@ -31,11 +40,11 @@ export function jobRunner(ctx: Context, jobs: Job[]): JobRunner {
     const next = previous
       .then(() => {
         waiting.delete(job);
-        return stopped ? undefined : job.run(ctx);
+        return stopping.signal.aborted
+          ? undefined
+          : job.run(ctx, stopping.signal);
       })
-      .catch((err: unknown) =>
-        ctx.log.error({ err, job: job.name }, 'job failed')
-      );
+      .catch(logFailure(job));
     latest.set(job, next);
     return next;
   }
@@ -50,12 +59,16 @@ export function jobRunner(ctx: Context, jobs: Job[]): JobRunner {
       for (const job of jobs) if (job.name === name) void request(job);
     },
     async runDue() {
-      for (const job of jobs) await request(job);
+      for (const job of jobs) {
+        await request(job);
+        await finish(job);
+      }
     },
     async stop() {
-      stopped = true;
+      stopping.abort();
       timers.forEach(clearInterval);
       await Promise.all(latest.values());
+      await Promise.all(jobs.map(finish));
     },
   };
 }

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { LIMITS } from '@repfellow/contract';
 import express, { type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { Server } from 'socket.io';
@@ -46,7 +45,6 @@ export async function start(options: StartOptions): Promise<RunningServer> {
   const io = new Server(http, {
     transports: ['websocket'],
     serveClient: false,
-    maxHttpBufferSize: LIMITS.jsonBodyBytes,
   });
   const leaveCluster = joinCluster(
     io,

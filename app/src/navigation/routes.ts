@@ -18,6 +18,8 @@ export type MemberRoutes = {
   SessionEditor: {
     chatId?: string;
     today?: boolean;
+    /** YYYY-MM-DD. */
+    day?: string;
     repeatOf?: string;
     renew?: boolean;
   };
@@ -28,7 +30,7 @@ export type MemberRoutes = {
   Settings: undefined;
   BlockedMembers: undefined;
   About: undefined;
-  Report: { userId: string; displayName: string };
+  Report: { userId: string; displayName: string; inviteCode?: string };
   Moderation: undefined;
   ReportReview: { reportId: string };
 };

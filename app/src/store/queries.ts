@@ -12,8 +12,8 @@ export type ListKey = readonly [ListName, ...unknown[]];
 declare module '@tanstack/react-query' {
   interface Register {
     queryKey: ListKey;
-    /** `saved` keeps the answer on the phone, for starts without a network. */
-    queryMeta: { saved?: boolean };
+    /** `saved` keeps the answer on the phone, for starts without a network; of an array, the first `keep` items. */
+    queryMeta: { saved?: boolean; keep?: number };
   }
 }
 

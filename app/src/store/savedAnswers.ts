@@ -64,7 +64,7 @@ function trimmed(client: PersistedClient): PersistedClient {
       ...query,
       state: {
         ...query.state,
-        data: firstPage(query.state.data),
+        data: firstPage(query.state.data, query.meta?.keep),
         status: 'success' as const,
         error: null,
         fetchFailureReason: null,
@@ -74,7 +74,8 @@ function trimmed(client: PersistedClient): PersistedClient {
   return { ...client, clientState: { mutations: [], queries } };
 }
 
-function firstPage(data: unknown): unknown {
+function firstPage(data: unknown, keep?: number): unknown {
+  if (Array.isArray(data)) return data.slice(0, keep);
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
   return pages && pageParams
     ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }

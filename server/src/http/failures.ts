@@ -3,6 +3,7 @@ import {
   type Outage,
   Refusal,
   REFUSAL_STATUS,
+  Unavailable,
 } from '@repfellow/contract';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
@@ -38,7 +39,9 @@ export function answerFailures(log: Logger): ErrorRequestHandler {
         { err, method: req.method, route: req.route?.path },
         'request failed'
       );
-      res.status(500).json(OUTAGE);
+      if (err instanceof Unavailable)
+        res.status(503).json({ ...OUTAGE, message: err.message });
+      else res.status(500).json(OUTAGE);
       return;
     }
 

@@ -48,21 +48,28 @@ function serve(
       throw new Refusal('forbidden', 'Only moderators can do this.');
     }
 
+    const countUse = async (account?: string): Promise<void> =>
+      route.rateLimit &&
+      ctx.throttle.count(route.rateLimit, { account, address: req.ip });
+    if (login) await countUse(login.member.id);
     const file = route.multipart
       ? await readUpload(req, res)
       : await readJson(req, res);
     const input = inputOf(route, req);
-    if (route.rateLimit) {
-      const account = login?.member.id ?? (input.email as string | undefined);
-      await ctx.throttle.count(route.rateLimit, { account, address: req.ip });
-    }
+    if (!login) await countUse(input.email as string | undefined);
 
     const output = await handler(
       { ...ctx, ...login },
       file ? { ...input, file } : input
     );
     res.set(SERVER_TIME_HEADER, ctx.clock.now().toISOString());
-    res.set('cache-control', 'no-store');
+    // A photo's bytes never change, so the phone that fetched it may keep it.
+    res
+      .vary('authorization')
+      .set(
+        'cache-control',
+        route.produces === 'image/jpeg' ? 'private, max-age=86400' : 'no-store'
+      );
     if (route.produces) res.type(route.produces).send(output);
     else res.json(output ?? {});
   };

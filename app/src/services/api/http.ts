@@ -6,6 +6,7 @@ import {
   routeOf,
   SERVER_TIME_HEADER,
   toHttpRequest,
+  Unavailable,
 } from '@repfellow/contract';
 import axios, { type AxiosRequestConfig } from 'axios';
 
@@ -35,6 +36,9 @@ export async function callServer(
   const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
   if (typeof serverTime === 'string') noteServerTime(serverTime);
   if (response.status < 300) return response.data;
+
+  if (response.data?.code === 'unavailable')
+    throw new Unavailable(String(response.data.message));
 
   const refusal = RefusalBody.safeParse(response.data);
   if (response.status === 401) dropToken(token);
