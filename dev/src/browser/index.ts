@@ -1,5 +1,11 @@
 import { mount } from '@repfellow/app/src/mount';
+import { registerRootComponent } from 'expo';
 
 import { browserServices } from './services';
+import { Workbench } from './workbench/Workbench';
 
-mount(browserServices());
+const WIDE_WINDOW = 760;
+
+// The workbench shows this same page in a frame as wide as a phone.
+if (window.innerWidth >= WIDE_WINDOW) registerRootComponent(Workbench);
+else mount(browserServices());

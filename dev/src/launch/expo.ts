@@ -10,6 +10,9 @@ import path from 'node:path';
 import { PROJECT_ROOT } from '../server/environment';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const HAS_DISPLAY =
+  process.platform !== 'linux' ||
+  !!(process.env.DISPLAY ?? process.env.WAYLAND_DISPLAY);
 
 /** Runs Expo's CLI in a workspace, with no calls to Expo's services. */
 export function spawnExpo(
@@ -27,7 +30,7 @@ export function spawnExpo(
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
+      ...(!HAS_DISPLAY && { EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' }),
       ...env,
     },
   });

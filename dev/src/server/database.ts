@@ -3,7 +3,7 @@ import pg from 'pg';
 /** Its message names the cause and the remedy, and is all that gets printed. */
 export class SetupProblem extends Error {}
 
-const MARKER_SCHEMA = 'repfellow_dev';
+export const MARKER_SCHEMA = 'repfellow_dev';
 const MAKE_ROLE = `sudo -u postgres psql -c "CREATE ROLE repfellow LOGIN CREATEDB PASSWORD 'repfellow'"`;
 
 export function withDatabaseName(url: string, name: string): string {

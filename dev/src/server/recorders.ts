@@ -8,6 +8,8 @@ import type {
 export interface Mailbox extends Mailer {
   /** Newest first; everyone's without an address. */
   sentTo(address?: string): Mail[];
+  clear(): void;
+  onMail?: (mail: Mail) => void;
 }
 
 export function mailbox(): Mailbox {
@@ -15,7 +17,9 @@ export function mailbox(): Mailbox {
   return {
     async send(mail) {
       mails.push(mail);
+      this.onMail?.(mail);
     },
+    clear: () => void mails.splice(0),
     sentTo: (address) =>
       mails
         .filter(({ to }) => !address || to === address.trim().toLowerCase())

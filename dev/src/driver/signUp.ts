@@ -1,0 +1,19 @@
+import type { RouteInput } from '@repfellow/contract';
+
+import type { Mailbox } from '../server/recorders';
+import type { Member } from './fixtures';
+import { httpDriver } from './http';
+
+/** Signs up through the API, with the code from the newest mail. */
+export async function signUpByMail(
+  serverUrl: string,
+  mailbox: Pick<Mailbox, 'sentTo'>,
+  credentials: RouteInput<'signUp'>
+): Promise<Omit<Member, 'displayName'>> {
+  const guest = httpDriver(serverUrl);
+  const { ticket } = await guest.signUp(credentials);
+  const code =
+    mailbox.sentTo(credentials.email)[0]?.text.match(/\b\d{6}\b/)?.[0] ?? '';
+  const { token, user } = await guest.verifySignUp({ ticket, code });
+  return { id: user.id, token, api: httpDriver(serverUrl, token) };
+}
