@@ -1,9 +1,5 @@
 import type { ComponentType } from 'react';
-
-export interface Pin {
-  lat: number;
-  lng: number;
-}
+import type { Pin } from '@repfellow/contract';
 
 export interface GymMapProps {
   label: string;
@@ -13,4 +9,5 @@ export interface GymMapProps {
   onPlacePin?: (pin: Pin) => void;
 }
 
+/** Fills its parent. */
 export type GymMapView = ComponentType<GymMapProps>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { pageOf, text } from '../fields';
+import { cursor, pageOf, text } from '../fields';
 import { LIMITS } from '../limits';
 import type { RouteTable } from './route';
 
@@ -8,6 +8,21 @@ import type { RouteTable } from './route';
 export const cityId = z
   .string('Pick your city.')
   .regex(/^[1-9]\d{0,8}$/, 'Pick your city.');
+
+export interface Pin {
+  lat: number;
+  lng: number;
+}
+
+export function pinOf({
+  lat = null,
+  lng = null,
+}: {
+  lat?: number | null;
+  lng?: number | null;
+}): Pin | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
 
 export const City = z.object({
   kind: z.literal('city'),
@@ -46,18 +61,21 @@ function line(subject: string, max: number): z.ZodString {
     .regex(/[\p{L}\p{N}]/u, `${subject} needs a letter or a digit.`);
 }
 
-export const NewGym = z
-  .object({
-    cityId,
-    name: line('The name', LIMITS.gymName),
-    address: line('The address', LIMITS.gymAddress),
-    lat: z.number().min(-90).max(90).nullish(),
-    lng: z.number().min(-180).max(180).nullish(),
-  })
-  .refine(({ lat = null, lng = null }) => (lat === null) === (lng === null), {
-    path: ['lat'],
-    message: 'A pin needs both a latitude and a longitude.',
-  });
+const query = text('The search', { max: LIMITS.placeQuery }).default('');
+
+const NamedGym = z.object({
+  cityId,
+  name: line('The name', LIMITS.gymName),
+  address: line('The address', LIMITS.gymAddress),
+});
+
+export const NewGym = NamedGym.extend({
+  lat: z.number().min(-90).max(90).nullish(),
+  lng: z.number().min(-180).max(180).nullish(),
+}).refine(({ lat = null, lng = null }) => (lat === null) === (lng === null), {
+  path: ['lat'],
+  message: 'A pin needs both a latitude and a longitude.',
+});
 
 export const placeRoutes = {
   searchPlaces: {
@@ -66,9 +84,10 @@ export const placeRoutes = {
     summary:
       'Search cities, or the gyms in and near a city. An empty `q` gives the most used gyms.',
     input: z.object({
-      q: text('The search', { max: LIMITS.placeQuery }).default(''),
+      q: query,
       kind: z.enum(['city', 'gym']).optional(),
       cityId: cityId.optional(),
+      cursor,
     }),
     output: pageOf(z.discriminatedUnion('kind', [City, Gym])),
   },
@@ -79,5 +98,19 @@ export const placeRoutes = {
     rateLimit: 'addedGyms',
     input: NewGym,
     output: Gym,
+  },
+  listGymTwins: {
+    method: 'GET',
+    path: '/gyms/twins',
+    summary: 'List the gyms that are likely the one about to be added.',
+    input: NamedGym,
+    output: pageOf(Gym),
+  },
+  listGymChains: {
+    method: 'GET',
+    path: '/gyms/chains',
+    summary: 'Complete a name from the gym chains of a city’s country.',
+    input: z.object({ cityId, q: query }),
+    output: pageOf(z.string()),
   },
 } satisfies RouteTable;

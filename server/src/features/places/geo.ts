@@ -1,23 +1,19 @@
+import type { Pin } from '@repfellow/contract';
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
 
-export interface Point {
-  lat: number;
-  lng: number;
-}
-
-export function kmBetween(one: Point, other: Point): number {
+export function kmBetween(one: Pin, other: Pin): number {
   return distance(one.lng, one.lat, other.lng, other.lat);
 }
 
 /** Gives the items within `km` of a point, nearest first. */
 export type Vicinity<Item> = (
-  centre: Point,
+  centre: Pin,
   km: number,
   limit?: number
 ) => Item[];
 
-export function vicinityOf<Item extends Point>(items: Item[]): Vicinity<Item> {
+export function vicinityOf<Item extends Pin>(items: Item[]): Vicinity<Item> {
   const index = new KDBush(items.length);
   for (const { lng, lat } of items) index.add(lng, lat);
   index.finish();

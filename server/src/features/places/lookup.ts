@@ -32,7 +32,7 @@ export async function findCity(
 /** The place that a call's `cityId` names. */
 export async function requireCity(
   ctx: Context,
-  cityId: string
+  cityId: string | number
 ): Promise<CityRow> {
   const city = await findCityRow(ctx, Number(cityId));
   if (!city) throw Refusal.ofField('cityId', 'Pick your city from the list.');

@@ -15,6 +15,16 @@ export function plainKey(text: string): string {
   return plainWords(text).join('');
 }
 
+/** New York City gives newyorkcity, yorkcity, city. */
+export function tailsOf(words: string[]): string[] {
+  return words.map((_, at) => words.slice(at).join(''));
+}
+
+/** As much of a search as can tell places apart, which bounds its work. */
+export function searchWords(text: string): string[] {
+  return plainWords(plainWords(text).join(' ').slice(0, 60)).slice(0, 8);
+}
+
 /** A shorter word is one slip away from too many others. */
 export const TYPO_MIN_LENGTH = 4;
 

@@ -1,7 +1,8 @@
-import { LIMITS } from '@repfellow/contract';
+import { LIMITS, type Pin } from '@repfellow/contract';
 
-import { type Vicinity, vicinityOf } from '../geo';
+import { kmBetween, type Vicinity, vicinityOf } from '../geo';
 import { type CityRecord, readCityFile } from './cityFile';
+import { reachKm } from './districts';
 
 interface Atlas {
   cities: CityRecord[];
@@ -32,4 +33,19 @@ export function nearbyMetroIds(metroId: number): number[] {
     (city) => city.id === city.metroId && city.id !== metroId
   );
   return [metroId, ...others.map((city) => city.id)];
+}
+
+/** The city that a district belongs to, or the city itself. */
+export function metroOf(place: CityRecord): CityRecord {
+  return atlas().byId.get(place.metroId) ?? place;
+}
+
+export const REMOTE_KM = 60;
+
+/** The nearest place that reaches this far, else simply the nearest. */
+export function placeAt(pin: Pin): CityRecord | undefined {
+  const near = atlas().within(pin, REMOTE_KM, 5);
+  return (
+    near.find((place) => kmBetween(place, pin) <= reachKm(place)) ?? near[0]
+  );
 }

@@ -1,6 +1,8 @@
-import { kmBetween, type Point, vicinityOf } from '../geo';
+import type { Pin } from '@repfellow/contract';
 
-export interface Settlement extends Point {
+import { kmBetween, vicinityOf } from '../geo';
+
+export interface Settlement extends Pin {
   id: number;
   population: number;
   country: string;
@@ -10,7 +12,7 @@ export interface Settlement extends Point {
   isSection: boolean;
 }
 
-export const MAX_REACH_KM = 30;
+const MAX_REACH_KM = 30;
 const MIN_REACH_KM = 3;
 const SIZE_RATIO = 1.5;
 

@@ -2,6 +2,7 @@ import {
   type Gym,
   LIMITS,
   type ParsedInput,
+  pinOf,
   Refusal,
 } from '@repfellow/contract';
 
@@ -12,14 +13,11 @@ import { newGymRow, storeGyms } from './rows';
 
 export async function addGym(
   ctx: Context,
-  { cityId, name, address, lat = null, lng = null }: ParsedInput<'addGym'>
+  { cityId, ...gym }: ParsedInput<'addGym'>
 ): Promise<Gym> {
   const city = await requireCity(ctx, cityId);
-  if (
-    lat !== null &&
-    lng !== null &&
-    kmBetween(city, { lat, lng }) > LIMITS.gymPinKm
-  ) {
+  const pin = pinOf(gym);
+  if (pin && kmBetween(city, pin) > LIMITS.gymPinKm) {
     throw Refusal.ofField(
       'lat',
       `The pin is more than ${LIMITS.gymPinKm} km from ${city.name}. Move it or remove it.`
@@ -27,7 +25,7 @@ export async function addGym(
   }
 
   const [id = null] = await storeGyms(ctx.db, [
-    newGymRow({ cityId: city.metroId, name, address, lat, lng }),
+    newGymRow({ cityId: city.metroId, ...gym }),
   ]);
   return (await findGym(ctx, id)) as Gym;
 }

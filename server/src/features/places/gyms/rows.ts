@@ -1,8 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { pinOf } from '@repfellow/contract';
 import type { EntityManager } from 'typeorm';
 
 import type { GymRow } from '../../../db/entities';
-import { plainKey, plainWords } from '../spelling';
+import { atlas, placeAt } from '../cities/atlas';
+import { plainKey } from '../spelling';
+import { searchTextOf } from './searchText';
 
 type GymFields = Pick<GymRow, 'cityId' | 'name' | 'address'> &
   Partial<Pick<GymRow, 'id' | 'lat' | 'lng' | 'key' | 'imported'>> & {
@@ -16,20 +19,15 @@ export function gymKey(...texts: string[]): string {
     .digest('base64url');
 }
 
-/** Each text as words and run together, so that "puregym" finds Pure Gym. */
-function searchTextOf(texts: string[]): string {
-  const terms = texts.flatMap((text) => {
-    const words = plainWords(text);
-    return [words.join(''), ...words.slice(1)];
-  });
-  return ` ${terms.join(' ').trim()}`;
-}
-
 export function newGymRow({ chain = '', ...gym }: GymFields): GymRow {
+  const pin = pinOf(gym);
+  const places = [atlas().byId.get(gym.cityId), pin && placeAt(pin)].map(
+    (place) => place?.name ?? ''
+  );
   return {
     id: randomUUID(),
     key: gymKey(gym.name, gym.address),
-    searchText: searchTextOf([gym.name, gym.address, chain]),
+    searchText: searchTextOf([gym.name, chain], gym.address, places),
     imported: false,
     memberCount: 0,
     ...gym,
@@ -52,7 +50,8 @@ export async function storeGyms(
        id uuid, "cityId" int, name text, address text, lat float8, lng float8,
        key text, "searchText" text, imported boolean)
      ON CONFLICT (city_id, key) DO UPDATE SET
-       lat = coalesce(gyms.lat, excluded.lat), lng = coalesce(gyms.lng, excluded.lng)
+       lat = coalesce(gyms.lat, excluded.lat), lng = coalesce(gyms.lng, excluded.lng),
+       imported = gyms.imported OR (gyms.lat IS NULL AND excluded.imported)
      RETURNING id`,
     [JSON.stringify(gyms)]
   );
