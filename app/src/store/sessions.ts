@@ -1,4 +1,12 @@
-import type { Agenda, Page, PlanHints, Session } from '@repfellow/contract';
+import { useEffect } from 'react';
+import {
+  type Agenda,
+  openActions,
+  type Page,
+  type PlanHints,
+  type Session,
+  standingOf,
+} from '@repfellow/contract';
 import {
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -7,9 +15,19 @@ import {
 } from '@tanstack/react-query';
 
 import { services } from '../services';
-import { type ListKey, queryClient, usePagedQuery } from './queries';
+import { daysFrom } from '../utils/dates';
+import { serverNow, useFromNow } from './clock';
+import { useMe } from './me';
+import {
+  type ListKey,
+  queryClient,
+  refreshLists,
+  usePagedQuery,
+} from './queries';
 
 type Pages = InfiniteData<Page<Session>>;
+/** `asOf` is the server's time when it answered. */
+type DatedAgenda = Agenda & { asOf: number };
 
 const AGENDA = ['sessions', 'agenda'] as const;
 const LISTS = ['sessions', 'list'] as const;
@@ -26,17 +44,72 @@ export function useSessionList(
   });
 }
 
-export function useAgenda(): UseQueryResult<Agenda> {
+export function useAgenda(): UseQueryResult<DatedAgenda> {
   return useQuery({
     queryKey: AGENDA,
-    queryFn: () => services().api.getAgenda(),
+    queryFn: async () => ({
+      ...(await services().api.getAgenda()),
+      asOf: +serverNow(),
+    }),
     meta: { saved: true },
   });
 }
 
+/** What waits for my answer or my Done. It follows the clock, offline too. */
+export function useWaitingForMe(): Session[] {
+  const me = useMe();
+  const {
+    awaitingAnswer = [],
+    awaitingDone = [],
+    thisWeek = [],
+  } = useAgenda().data ?? {};
+  const agreed = thisWeek.filter(({ status }) => status === 'confirmed');
+  const candidates = [
+    ...new Map(
+      [...awaitingAnswer, ...agreed, ...awaitingDone].map((one) => [
+        one.id,
+        one,
+      ])
+    ).values(),
+  ];
+
+  const waitingIds = useFromNow((now) =>
+    candidates
+      .filter((session) =>
+        openActions(session, me.id, now).some(
+          (action) => action === 'confirm' || action === 'done'
+        )
+      )
+      .map(({ id }) => id)
+      .join()
+  );
+  return candidates.filter(({ id }) => waitingIds.includes(id));
+}
+
+/** For the tab bar, which is always there and so also keeps the lists in step with the clock. */
 export function useWaitingCount(): number {
+  useRefreshAsTimePasses();
+  return useWaitingForMe().length;
+}
+
+/** No event tells of a session that has ended or lapsed, or of a new day. */
+function useRefreshAsTimePasses(): void {
+  const me = useMe();
   const agenda = useAgenda().data;
-  return agenda ? agenda.awaitingAnswer.length + agenda.awaitingDone.length : 0;
+  const outdated = useFromNow((now) => {
+    if (!agenda) return false;
+    const then = new Date(agenda.asOf);
+    return (
+      daysFrom(then, now, agenda.timeZone) !== 0 ||
+      sessionsIn(agenda).some(
+        (one) => standingOf(one, me.id, then) !== standingOf(one, me.id, now)
+      )
+    );
+  });
+
+  useEffect(() => {
+    if (outdated) void refreshLists('sessions');
+  }, [outdated, agenda?.asOf]);
 }
 
 /** Not saved, or a chat's cards would crowd the lists off the phone. Offline it draws on those lists. */
@@ -56,7 +129,7 @@ export function usePlanHints(
 ): UseQueryResult<PlanHints> {
   return useQuery({
     queryKey: ['sessions', 'hints', chatId, repeatOf],
-    queryFn: () => services().api.getPlanHints({ id: chatId }),
+    queryFn: () => services().api.getPlanHints({ id: chatId, repeatOf }),
     gcTime: 0,
   });
 }
@@ -76,6 +149,7 @@ export function rememberSession(changed: Session): void {
     (agenda) =>
       agenda && {
         ...agenda,
+        thisWeek: swap(agenda.thisWeek),
         awaitingAnswer: swap(agenda.awaitingAnswer),
         awaitingDone: swap(agenda.awaitingDone),
       }
@@ -102,12 +176,16 @@ function orNewer(session: Session): Session {
   return known && known.version > session.version ? known : session;
 }
 
+function sessionsIn(agenda: Agenda): Session[] {
+  return [...agenda.thisWeek, ...agenda.awaitingAnswer, ...agenda.awaitingDone];
+}
+
 function findInLists(id: string): Session | undefined {
   const agenda = queryClient.getQueryData<Agenda>(AGENDA);
   return queryClient
     .getQueriesData<Pages>({ queryKey: LISTS })
     .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
-    .concat(agenda?.awaitingAnswer ?? [], agenda?.awaitingDone ?? [])
+    .concat(agenda ? sessionsIn(agenda) : [])
     .filter((session) => session.id === id)
     .sort((a, b) => b.version - a.version)[0];
 }

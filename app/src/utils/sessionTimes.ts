@@ -1,4 +1,5 @@
-import { type Session, sessionEnd } from '@repfellow/contract';
+import { isUpcoming, type Session, sessionEnd } from '@repfellow/contract';
+import { differenceInWeeks } from 'date-fns';
 
 import {
   calendarDay,
@@ -12,6 +13,11 @@ import {
 export interface Place {
   timeZone: string;
   placeName: string;
+}
+
+/** The day that a session is listed under, as YYYY-MM-DD. */
+export function dayOf({ startAt, timeZone }: Session): string {
+  return calendarDay(startAt, timeZone);
 }
 
 /** "Fri 8 Jan, 07:00". */
@@ -35,17 +41,22 @@ export function showWeekly(
   return `Every ${weekday}, ${weeks} weeks`;
 }
 
-/** For a proposal, the weeks that an answer covers. Afterwards, "Weekly, 1 of 8". */
-export function showSeries(session: Session): string | undefined {
-  const { series, status, startAt, timeZone } = session;
-  if (!series) return undefined;
-  return status === 'proposed' && series.week < series.weeks
-    ? showWeekly(startAt, series.weeks - series.week + 1, timeZone)
-    : showSeriesWeek(series);
+/** "Weekly, 1 of 8". */
+export function showSeriesWeek({ series }: Session): string {
+  return series ? `Weekly, ${series.week} of ${series.weeks}` : '';
 }
 
-export function showSeriesWeek(series: NonNullable<Session['series']>): string {
-  return `Weekly, ${series.week} of ${series.weeks}`;
+/** For an open proposal, all the weeks still ahead, which one answer covers. */
+export function showSeries(session: Session, now: Date): string {
+  const { series, status, startAt, timeZone } = session;
+  if (!series || status !== 'proposed' || !isUpcoming(session, now))
+    return showSeriesWeek(session);
+
+  const earlier = Math.min(series.week - 1, differenceInWeeks(startAt, now));
+  const weeks = earlier + 1 + series.weeks - series.week;
+  return weeks > 1
+    ? showWeekly(startAt, weeks, timeZone)
+    : showSeriesWeek(session);
 }
 
 /** What the clocks in that zone read, to the minute, as if it were UTC. */

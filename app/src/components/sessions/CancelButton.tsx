@@ -14,7 +14,8 @@ function waysToCancel({
 }: Session): { label: string; andLater: boolean }[] {
   if (status === 'proposed') {
     const label = series ? 'Cancel all weeks' : 'Cancel proposal';
-    return [{ label, andLater: false }];
+    // `andLater` holds even if the partner confirms at this moment.
+    return [{ label, andLater: true }];
   }
   if (!series || series.week === series.weeks)
     return [{ label: 'Cancel session', andLater: false }];

@@ -10,6 +10,8 @@ import { useMe } from '../../store/me';
 import { Row } from '../ui';
 import { AnswerButtons } from './AnswerButtons';
 import { CancelButton } from './CancelButton';
+import { DoneButton } from './DoneButton';
+import { DoneDeadline } from './DoneDeadline';
 import { MoveButton } from './MoveButton';
 import { PendingMove } from './PendingMove';
 
@@ -29,10 +31,13 @@ export function SessionActions({ session, brief }: Props): ReactElement {
   const canAnswer = useIsOpen('confirm', session);
   const canMove = useIsOpen('move', session);
   const canCancel = useIsOpen('cancel', session);
+  const canMarkDone = useIsOpen('done', session);
 
   return (
     <>
       <PendingMove session={session} />
+      <DoneDeadline session={session} />
+      <DoneButton sessionId={session.id} allowed={canMarkDone} />
       {canAnswer && <AnswerButtons session={session} />}
       {!brief && (canMove || canCancel) && (
         <Row wrap gap="xs">

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Session } from '@repfellow/contract';
 
+import { useFromNow } from '../../store/clock';
 import { showSeries, showSpan, zoneNote } from '../../utils/sessionTimes';
 import { FactLine } from './FactLine';
 
 export function SessionTime({ session }: { session: Session }): ReactElement {
-  const series = showSeries(session);
+  const series = useFromNow((now) => showSeries(session, now));
   return (
     <>
       <FactLine
@@ -13,7 +14,7 @@ export function SessionTime({ session }: { session: Session }): ReactElement {
         text={showSpan(session)}
         detail={zoneNote(session.startAt, session)}
       />
-      {series && <FactLine icon="repeat" text={series} />}
+      {!!series && <FactLine icon="repeat" text={series} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { startProblem } from '@repfellow/contract';
-import { addYears } from 'date-fns';
+import { latestStart, startProblem } from '@repfellow/contract';
 
 import { services } from '../../services';
 import { serverNow, useFromNow } from '../../store/clock';
@@ -75,7 +74,7 @@ export function StartSheet({
         value={new Date(startAt)}
         timeZone={place.timeZone}
         earliest={openedAt}
-        latest={addYears(openedAt, 1)}
+        latest={latestStart(openedAt)}
         onChange={(picked) => setStartAt(picked.toISOString())}
       />
     </Sheet>

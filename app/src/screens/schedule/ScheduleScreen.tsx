@@ -1,7 +1,71 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { Screen, TabTitle } from '../../components/layout';
+import { Loadable, RoundButton } from '../../components/ui';
+import { useFromNow } from '../../store/clock';
+import { useMe } from '../../store/me';
+import { useAgenda, useWaitingForMe } from '../../store/sessions';
+import { calendarDay } from '../../utils/dates';
+import { OneDay } from './Schedule/OneDay';
+import { SevenDays } from './Schedule/SevenDays';
+import { UpcomingAndPast } from './Schedule/UpcomingAndPast';
+import { WaitingForMe } from './Schedule/WaitingForMe';
+import { WeeklyGoal } from './Schedule/WeeklyGoal';
 
 export function ScheduleScreen(): ReactElement {
-  return <Screen header={<TabTitle title="Schedule" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const { city } = useMe();
+  const agenda = useAgenda();
+  const waiting = useWaitingForMe();
+  const today = useFromNow((now) => calendarDay(now, city?.timeZone));
+  const [day, setDay] = useState<string>();
+  const plan = (): void => navigation.navigate('SessionEditor', {});
+
+  return (
+    <Screen
+      scroll={!!day}
+      header={
+        <>
+          <TabTitle
+            title="Schedule"
+            action={
+              <RoundButton icon="add" label="New session" onPress={plan} />
+            }
+          />
+          <SevenDays
+            today={today}
+            picked={day}
+            sessions={agenda.data?.thisWeek ?? []}
+            onPick={setDay}
+          />
+        </>
+      }
+    >
+      {day ? (
+        <Loadable query={agenda}>
+          {({ thisWeek }) => (
+            <OneDay
+              day={day}
+              today={today}
+              thisWeek={thisWeek}
+              onClose={() => setDay(undefined)}
+            />
+          )}
+        </Loadable>
+      ) : (
+        <UpcomingAndPast
+          onPlan={plan}
+          above={
+            <>
+              {agenda.data && (
+                <WeeklyGoal completed={agenda.data.completedThisWeek} />
+              )}
+              <WaitingForMe sessions={waiting} />
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { discardQueued, queueDone, useQueuedDone } from '../../store/sendQueue';
+import { Column, FieldProblem, PillButton, Row } from '../ui';
+import { FactLine } from './FactLine';
+
+interface Props {
+  sessionId: string;
+  /** A queued Done shows whether or not another could still be given. */
+  allowed: boolean;
+}
+
+export function DoneButton({ sessionId, allowed }: Props): ReactElement | null {
+  const queued = useQueuedDone(sessionId);
+  if (queued?.refusal) {
+    return (
+      <Row>
+        <Column grow>
+          <FieldProblem message={queued.refusal} />
+        </Column>
+        <PillButton
+          kind="link"
+          label="Got it"
+          onPress={() => discardQueued(sessionId)}
+        />
+      </Row>
+    );
+  }
+  if (queued) {
+    return (
+      <FactLine
+        icon="time-outline"
+        color="waiting"
+        text="Your Done is waiting to be sent"
+      />
+    );
+  }
+  return allowed ? (
+    <PillButton
+      icon="checkmark"
+      label="Mark Done"
+      onPress={() => queueDone(sessionId)}
+    />
+  ) : null;
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import { Screen, TopBar } from '../../../components/layout';
+import { Portrait } from '../../../components/people/Portrait';
+import { ReadyChip } from '../../../components/people/ReadyChip';
+import {
+  BlankSlate,
+  ListRow,
+  PagedList,
+  Panel,
+  PillButton,
+} from '../../../components/ui';
+import { useBuddies } from '../../../store/buddies';
+
+export function BuddyChoice({
+  onPick,
+}: {
+  onPick: (chatId: string) => void;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen scroll={false} header={<TopBar title="Who will you train with?" />}>
+      <PagedList
+        query={useBuddies()}
+        keyOf={({ chatId }) => chatId}
+        renderItem={({ chatId, user }) => (
+          <Panel rows>
+            <ListRow
+              title={user.displayName}
+              leading={<Portrait person={user} size={44} />}
+              trailing={<ReadyChip until={user.readyTodayUntil} />}
+              onPress={() => onPick(chatId)}
+            />
+          </Panel>
+        )}
+        empty={
+          <BlankSlate
+            icon="people-outline"
+            title="First, a buddy"
+            body="Once someone accepts your request, you can plan workouts together."
+          >
+            <PillButton
+              label="Find partners"
+              onPress={() =>
+                navigation.navigate(
+                  'Tabs',
+                  { screen: 'Discover' },
+                  { pop: true }
+                )
+              }
+            />
+          </BlankSlate>
+        }
+      />
+    </Screen>
+  );
+}
