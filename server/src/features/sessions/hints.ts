@@ -9,13 +9,13 @@ import {
 import { millisecondsInWeek } from 'date-fns/constants';
 
 import type { Context } from '../../context';
-import { SessionRow } from '../../db/entities';
+import { SessionRow, UserRow } from '../../db/entities';
 import { columnsOf, queryPrepared } from '../../db/prepared';
 import type { MemberContext } from '../../feature';
 import { findGyms } from '../places/lookup';
 import { presentPerson } from '../profiles/members';
 import { findOwnSession, type Pairing } from './find';
-import { homeOf, partnerInChat, requireBuddy } from './planning';
+import { homeOf, requireBuddy } from './planning';
 import { suggestStarts, suggestToday } from './suggestions';
 import { weeksLater } from './wallClock';
 
@@ -36,11 +36,9 @@ export async function getPlanHints(
 ): Promise<PlanHints> {
   const me = ctx.member;
   const now = ctx.clock.now();
-  const partner = await requireBuddy(
-    ctx,
-    me,
-    await partnerInChat(ctx, me.id, chatId)
-  );
+  const partner = await ctx.db.findOneByOrFail(UserRow, {
+    id: await requireBuddy(ctx, me.id, chatId),
+  });
   const repeated = repeatOf
     ? await findOwnSession(ctx, me.id, { id: repeatOf, chatId })
     : undefined;

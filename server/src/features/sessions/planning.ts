@@ -2,33 +2,23 @@
 import { Refusal } from '@repfellow/contract';
 
 import type { Context } from '../../context';
-import { ChatRow, type UserRow } from '../../db/entities';
-import { otherOf } from '../../db/pair';
+import type { UserRow } from '../../db/entities';
+import { requireSeat } from '../chat/access';
 import { findCity } from '../places/lookup';
-import { sight } from '../safety/visibility';
 
-export async function partnerInChat(
-  ctx: Context,
-  memberId: string,
-  id: string
-): Promise<string> {
-  const chat = await ctx.db.findOneBy(ChatRow, [
-    { id, hidden: false, firstId: memberId },
-    { id, hidden: false, secondId: memberId },
-  ]);
-  if (!chat) throw new Refusal('not_found', 'This chat isn’t available.');
-  return otherOf(chat, memberId);
-}
-
+/** Gives the id of the buddy on the chat's other side. */
 export async function requireBuddy(
   ctx: Context,
-  me: UserRow,
-  partnerId: string
-): Promise<UserRow> {
-  const { member, chatId } = await sight(ctx, me, partnerId);
-  if (!chatId)
-    throw new Refusal('forbidden', 'You can only plan sessions with buddies.');
-  return member;
+  userId: string,
+  chatId: string
+): Promise<string> {
+  const { open, partnerId } = await requireSeat(ctx, { userId, chatId });
+  if (!open)
+    throw new Refusal(
+      'forbidden',
+      'You can only plan sessions with your buddies.'
+    );
+  return partnerId;
 }
 
 /** The place of a session without a gym. */

@@ -7,7 +7,7 @@ import { appendMessage } from '../chat/append';
 import { notify } from '../notifications/outbox';
 import { findGym } from '../places/lookup';
 import { lockMembers } from '../profiles/members';
-import { homeOf, partnerInChat, requireBuddy } from './planning';
+import { homeOf, requireBuddy } from './planning';
 import { sendCards } from './present';
 import { proposalOf, startingAt } from './rows';
 import { refuseClash, refuseWeeksOutOfRange } from './times';
@@ -27,9 +27,10 @@ export async function proposeSession(
   if (made?.authorId === memberId) return made;
   if (made) throw Refusal.ofField('id', 'This id is taken.');
 
-  const partnerId = await partnerInChat(tx, memberId, plan.chatId);
+  const partnerId = await requireBuddy(tx, memberId, plan.chatId);
   const [me, partner] = await lockMembers(tx, [memberId, partnerId]);
-  await requireBuddy(tx, me, partnerId);
+  // A block or removal may have held the locks just before.
+  await requireBuddy(tx, memberId, plan.chatId);
 
   const problem = startProblem(plan.startAt, tx.now);
   if (problem) throw Refusal.ofField('startAt', problem);

@@ -36,7 +36,13 @@ export const sessions: Feature = {
     markDone: acting(markDone),
     setReminder: acting(setReminder),
   },
-  jobs: [{ name: 'complete-sessions', everyMs: 1000, run: completeOverdue }],
+  jobs: [
+    {
+      name: 'complete-sessions',
+      everyMs: 1000,
+      run: (ctx) => completeOverdue(ctx),
+    },
+  ],
 };
 
 async function getSession(
