@@ -1,22 +1,26 @@
 import { type DestinationStream, type Logger, pino } from 'pino';
 
-/** JSON lines. An error keeps only these fields, since TypeORM's also carry the query's values. */
+/** Only these fields, since TypeORM's errors also carry the query's values. */
+function describeError({
+  name,
+  message,
+  code,
+  stack,
+  cause,
+}: NodeJS.ErrnoException): object {
+  return {
+    name,
+    message,
+    code,
+    stack,
+    cause: cause instanceof Error ? describeError(cause) : undefined,
+  };
+}
+
+/** JSON lines, on standard output unless a destination is given. */
 export function createLog(
   level: string,
   destination?: DestinationStream
 ): Logger {
-  return pino(
-    {
-      level,
-      serializers: {
-        err: ({ name, message, code, stack }: NodeJS.ErrnoException) => ({
-          name,
-          message,
-          code,
-          stack,
-        }),
-      },
-    },
-    destination
-  );
+  return pino({ level, serializers: { err: describeError } }, destination);
 }

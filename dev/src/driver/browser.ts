@@ -15,7 +15,11 @@ export function buildWebApp(): Promise<void> {
 
 /** Serves that build from the server's own address. */
 export function serveWebApp(server: DevServer): void {
-  server.routes.use(express.static(WEB_BUILD));
+  server.routes
+    .use(express.static(WEB_BUILD))
+    .get('/invite/:code', (_req, res) =>
+      res.sendFile('index.html', { root: WEB_BUILD })
+    );
 }
 
 export function chromiumOptions(): { executablePath: string; args: string[] } {
