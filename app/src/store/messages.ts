@@ -1,4 +1,4 @@
-import type { Message } from '@repfellow/contract';
+import { LIMITS, type Message } from '@repfellow/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { services } from '../services';
@@ -43,7 +43,7 @@ export function useThread(chatId: string): UseQueryResult<Message[]> {
     refetchOnMount: 'always',
     // Merging keeps each known message, and comparing by position would copy them all.
     structuralSharing: false,
-    meta: { saved: true },
+    meta: { saved: true, keep: LIMITS.messagePage },
   });
 }
 

@@ -7,7 +7,7 @@ import { showToast } from '../services/toasts';
 import { accountStore } from './accountStore';
 import { useConnection } from './connection';
 import { rememberMessage } from './messages';
-import { refreshLists } from './queries';
+import { rememberSession } from './sessions';
 
 const RETRY_MS = { first: 1000, longest: 30_000 };
 
@@ -78,8 +78,8 @@ export function useQueuedMessages(chatId?: string): QueuedMessage[] {
 async function deliver(entry: Queued): Promise<() => void> {
   const { api, chat } = services();
   if (entry.kind === 'done') {
-    await api.markDone({ id: entry.id });
-    return () => void refreshLists('sessions');
+    const session = await api.markDone({ id: entry.id });
+    return () => rememberSession(session);
   }
   const { id, chatId, text } = entry;
   const message = await chat.sendMessage({ id, chatId, text });

@@ -1,7 +1,82 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 
 import { Screen, TabTitle } from '../../components/layout';
+import { ReadyTodaySwitch } from '../../components/profile/ReadyTodaySwitch';
+import {
+  BlankSlate,
+  Column,
+  PagedList,
+  PillButton,
+  SegmentTabs,
+} from '../../components/ui';
+import { useBuddyMenu } from '../../hooks/useBuddyMenu';
+import { chatIdOf, useBuddies, usePastChats } from '../../store/buddies';
+import { useFromNow } from '../../store/clock';
+import { refreshLists } from '../../store/queries';
+import { spacing } from '../../theme';
+import { BuddyLine } from './Buddies/BuddyLine';
+import { UnsentNotice } from './Buddies/UnsentNotice';
+
+const SHELVES = { current: 'Current', past: 'Past chats' };
 
 export function BuddiesScreen(): ReactElement {
-  return <Screen header={<TabTitle title="Buddies" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const openMenu = useBuddyMenu();
+  const lists = { current: useBuddies(), past: usePastChats() };
+  const [chosen, setChosen] = useState<keyof typeof SHELVES>('current');
+  const hasPast = !!lists.past.data?.length;
+  const shelf = hasPast ? chosen : 'current';
+
+  // At a buddy's midnight they lose their place at the top, with their chip.
+  const readyLapsed = useFromNow((now) =>
+    (lists.current.data ?? []).some(
+      ({ user }) => Date.parse(user.readyTodayUntil ?? '') < +now
+    )
+  );
+  useEffect(() => {
+    if (readyLapsed) void refreshLists('buddies');
+  }, [readyLapsed]);
+
+  return (
+    <Screen scroll={false} header={<TabTitle title="Buddies" />}>
+      <PagedList
+        query={lists[shelf]}
+        keyOf={chatIdOf}
+        renderItem={(chat) => <BuddyLine chat={chat} onMenu={openMenu} />}
+        header={
+          <Column gap="sm" style={styles.header}>
+            <ReadyTodaySwitch />
+            <UnsentNotice />
+            {hasPast && (
+              <SegmentTabs
+                labels={SHELVES}
+                value={shelf}
+                onChange={setChosen}
+              />
+            )}
+          </Column>
+        }
+        empty={
+          <BlankSlate
+            icon="people-outline"
+            title="No buddies yet"
+            body="Connect with someone who fits your training. Once they accept, you can chat and plan workouts here."
+          >
+            <PillButton
+              label="Find partners"
+              onPress={() =>
+                navigation.navigate('Tabs', { screen: 'Discover' })
+              }
+            />
+          </BlankSlate>
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+});

@@ -4,6 +4,7 @@ import { pairOf } from '../../db/pair';
 import type { Feature, MemberContext } from '../../feature';
 import { listChats } from '../chat/summaries';
 import { lockMembers } from '../profiles/members';
+import { cancelSessionsOf } from '../sessions/cancel';
 import { endBuddyLinks } from './links';
 
 export const buddies: Feature = {
@@ -23,6 +24,7 @@ async function removeBuddy(
 
   await transact(ctx, async (tx) => {
     await lockMembers(tx, [myId, userId]);
+    await cancelSessionsOf(tx, myId, userId);
     await endBuddyLinks(tx, myId, userId);
   });
 }

@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { CLIENT_EVENTS, countCharacters, LIMITS } from '@repfellow/contract';
+
+import {
+  AppText,
+  Chip,
+  FieldProblem,
+  RoundButton,
+  Row,
+} from '../../../components/ui';
+import { useChatDraft } from '../../../store/chatDrafts';
+import { queueMessage } from '../../../store/sendQueue';
+import { colors, spacing, TOUCH_SIZE, typography } from '../../../theme';
+import { useTypingSignal } from './useTyping';
+
+const COUNTER_FROM = LIMITS.message * 0.9;
+
+export function Composer({ chatId }: { chatId: string }): ReactElement {
+  const navigation = useNavigation();
+  const [draft, setDraft] = useChatDraft(chatId);
+  const signalTyping = useTypingSignal(chatId);
+  const length = countCharacters(draft.trim());
+  const checked = CLIENT_EVENTS.message.shape.text.safeParse(draft);
+
+  function write(text: string): void {
+    setDraft(text);
+    signalTyping(text);
+  }
+
+  function send(): void {
+    if (!checked.success) return;
+    queueMessage(chatId, checked.data);
+    write('');
+  }
+
+  return (
+    <>
+      <Row style={styles.tools}>
+        <Chip
+          selected
+          role="button"
+          icon="calendar"
+          label="Plan workout"
+          onPress={() => navigation.navigate('SessionEditor', { chatId })}
+        />
+        {length >= COUNTER_FROM && (
+          <AppText variant="caption" color={checked.error ? 'error' : 'muted'}>
+            {length} / {LIMITS.message}
+          </AppText>
+        )}
+      </Row>
+      {length > 0 && (
+        <FieldProblem message={checked.error?.issues[0]?.message} />
+      )}
+      <Row style={styles.line}>
+        <View style={styles.box}>
+          {/* An unseen copy of the draft makes the box grow with it. */}
+          <AppText aria-hidden style={[styles.text, styles.copy]}>
+            {`${draft} `}
+          </AppText>
+          <TextInput
+            multiline
+            aria-label="Message"
+            placeholder="Message"
+            value={draft}
+            onChangeText={write}
+            keyboardAppearance="dark"
+            maxFontSizeMultiplier={2}
+            placeholderTextColor={colors.muted}
+            selectionColor={colors.accent}
+            style={[StyleSheet.absoluteFill, styles.text, styles.input]}
+          />
+        </View>
+        <RoundButton
+          accent
+          icon="arrow-up"
+          label="Send"
+          disabled={!checked.success}
+          onPress={send}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { justifyContent: 'space-between' },
+  line: { alignItems: 'flex-end' },
+  box: {
+    flex: 1,
+    maxHeight: TOUCH_SIZE * 3,
+    overflow: 'hidden',
+    borderRadius: TOUCH_SIZE / 2,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  text: {
+    ...typography.body,
+    paddingHorizontal: spacing.md,
+    paddingVertical: (TOUCH_SIZE - typography.body.lineHeight) / 2,
+  },
+  copy: { opacity: 0 },
+  input: {
+    color: colors.text,
+    textAlignVertical: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});
