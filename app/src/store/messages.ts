@@ -1,5 +1,9 @@
-import { LIMITS, type Message } from '@repfellow/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type ChatSummary, LIMITS, type Message } from '@repfellow/contract';
+import {
+  type FetchQueryOptions,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { services } from '../services';
 import { mergeThreads, unbrokenRun } from '../utils/thread';
@@ -35,16 +39,25 @@ async function catchUp(chatId: string): Promise<Message[]> {
   }
 }
 
-/** A chat's messages, newest first. */
-export function useThread(chatId: string): UseQueryResult<Message[]> {
-  return useQuery({
+function threadQuery(chatId: string): FetchQueryOptions<Message[]> {
+  return {
     queryKey: threadKey(chatId),
     queryFn: () => catchUp(chatId),
-    refetchOnMount: 'always',
-    // Merging keeps each known message, and comparing by position would copy them all.
+    // Each new message shifts the rest, so comparing by position would copy them all.
     structuralSharing: false,
     meta: { saved: true, keep: LIMITS.messagePage },
-  });
+  };
+}
+
+/** A chat's messages, newest first. */
+export function useThread(chatId: string): UseQueryResult<Message[]> {
+  return useQuery({ ...threadQuery(chatId), refetchOnMount: 'always' });
+}
+
+/** Puts a chat on the phone before it is opened, for when there is no network. */
+export function preloadThread({ chatId, lastMessage }: ChatSummary): void {
+  if ((lastMessage?.seq ?? 0) > (knownThread(chatId)[0]?.seq ?? 0))
+    void queryClient.prefetchQuery({ ...threadQuery(chatId), staleTime: 0 });
 }
 
 export async function loadEarlier(chatId: string): Promise<void> {

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { services } from '../services';
 import { showToast } from '../services/toasts';
 import { accountStore } from './accountStore';
+import { isChatOpen } from './chatFocus';
 import { useConnection } from './connection';
 import { rememberMessage } from './messages';
 import { rememberSession } from './sessions';
@@ -86,13 +87,17 @@ async function deliver(entry: Queued): Promise<() => void> {
   return () => rememberMessage(message);
 }
 
-function keepRefused({ id, kind }: Queued, refusal: string): void {
+function keepRefused(refused: Queued, refusal: string): void {
   editQueue((entries) =>
-    entries.map((entry) => (entry.id === id ? { ...entry, refusal } : entry))
+    entries.map((entry) =>
+      entry.id === refused.id ? { ...entry, refusal } : entry
+    )
   );
+  if (refused.kind === 'message' && isChatOpen(refused.chatId)) return;
   showToast({
     tone: 'problem',
-    title: kind === 'done' ? 'Done wasn’t saved' : 'A message wasn’t sent',
+    title:
+      refused.kind === 'done' ? 'Done wasn’t saved' : 'A message wasn’t sent',
     text: refusal,
   });
 }

@@ -7,7 +7,7 @@ export function mergeThreads<Item extends Numbered>(
   known: Item[],
   arrived: Item[]
 ): Item[] {
-  const bySeq = new Map([...arrived, ...known].map((item) => [item.seq, item]));
+  const bySeq = new Map([...known, ...arrived].map((item) => [item.seq, item]));
   return [...bySeq.values()].sort((a, b) => b.seq - a.seq);
 }
 

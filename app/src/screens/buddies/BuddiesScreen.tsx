@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
@@ -13,11 +13,10 @@ import {
 } from '../../components/ui';
 import { useBuddyMenu } from '../../hooks/useBuddyMenu';
 import { chatIdOf, useBuddies, usePastChats } from '../../store/buddies';
-import { useFromNow } from '../../store/clock';
-import { refreshLists } from '../../store/queries';
 import { spacing } from '../../theme';
 import { BuddyLine } from './Buddies/BuddyLine';
 import { UnsentNotice } from './Buddies/UnsentNotice';
+import { useUpkeep } from './Buddies/useUpkeep';
 
 const SHELVES = { current: 'Current', past: 'Past chats' };
 
@@ -28,16 +27,7 @@ export function BuddiesScreen(): ReactElement {
   const [chosen, setChosen] = useState<keyof typeof SHELVES>('current');
   const hasPast = !!lists.past.data?.length;
   const shelf = hasPast ? chosen : 'current';
-
-  // At a buddy's midnight they lose their place at the top, with their chip.
-  const readyLapsed = useFromNow((now) =>
-    (lists.current.data ?? []).some(
-      ({ user }) => Date.parse(user.readyTodayUntil ?? '') < +now
-    )
-  );
-  useEffect(() => {
-    if (readyLapsed) void refreshLists('buddies');
-  }, [readyLapsed]);
+  useUpkeep(lists.current.data);
 
   return (
     <Screen scroll={false} header={<TabTitle title="Buddies" />}>

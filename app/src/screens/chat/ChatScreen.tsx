@@ -35,7 +35,7 @@ export function ChatScreen({ route }: MemberScreenProps<'Chat'>): ReactElement {
         ) : (
           <Panel>
             <AppText variant="small" color="muted" center>
-              You’re no longer buddies, so this chat is read-only.
+              This chat is read-only. You’re no longer buddies.
             </AppText>
           </Panel>
         ))

@@ -20,7 +20,7 @@ const EMPTY = {
   incoming: {
     icon: 'mail-open-outline',
     title: 'No requests right now',
-    body: 'When someone wants to train with you, it shows here. You can make the first move, too.',
+    body: 'When someone wants to train with you, it shows here. Or make the first move.',
   },
   sent: {
     icon: 'paper-plane-outline',

@@ -14,12 +14,12 @@ import {
   Row,
   Tappable,
 } from '../../../components/ui';
+import { useRequestAnswers } from '../../../hooks/useRequestAnswers';
 import { useSafetyMenu } from '../../../hooks/useSafetyMenu';
 import { showMenu } from '../../../store/prompts';
 import { colors, radius, spacing } from '../../../theme';
 import { showDay } from '../../../utils/dates';
 import { LEVEL_NAMES } from '../../../utils/words';
-import { useRequestAnswers } from './useRequestAnswers';
 
 const BUTTONS = {
   incoming: [
@@ -55,7 +55,9 @@ export function RequestCard({ request, box }: Props): ReactElement {
           <Portrait person={user} />
           <Column grow>
             <Row wrap style={styles.name}>
-              <AppText variant="strong">{user.displayName}</AppText>
+              <AppText variant="strong" numberOfLines={2}>
+                {user.displayName}
+              </AppText>
               <ReadyChip until={user.readyTodayUntil} />
             </Row>
             <AppText variant="small" color="muted">

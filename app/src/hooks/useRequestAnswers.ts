@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { LIMITS, type OpenRequest } from '@repfellow/contract';
+import { LIMITS, type Person } from '@repfellow/contract';
 
-import { type Attempt, useAttempt } from '../../../hooks/useAttempt';
-import { services } from '../../../services';
-import { showToast } from '../../../services/toasts';
-import { confirm } from '../../../store/prompts';
-import { refreshLists } from '../../../store/queries';
+import { services } from '../services';
+import { showToast } from '../services/toasts';
+import { confirm } from '../store/prompts';
+import { refreshLists } from '../store/queries';
+import { type Attempt, useAttempt } from './useAttempt';
+
+interface Answerable {
+  id: string;
+  user: Pick<Person, 'displayName'>;
+}
 
 export function useRequestAnswers({
   id,
   user,
-}: OpenRequest): Record<'accept' | 'decline' | 'withdraw', Attempt> {
+}: Answerable): Record<'accept' | 'decline' | 'withdraw', Attempt> {
   const navigation = useNavigation();
 
   const accept = useAttempt(async () => {
@@ -23,7 +28,7 @@ export function useRequestAnswers({
         onPress: () => navigation.navigate('Chat', { chatId }),
       },
     });
-    await refreshLists('requests', 'buddies');
+    await refreshLists('requests', 'members', 'buddies');
   });
   const decline = useAttempt(async () => {
     await services().api.declineRequest({ id });
@@ -31,11 +36,11 @@ export function useRequestAnswers({
       tone: 'done',
       text: `Declined. ${user.displayName} isn’t notified.`,
     });
-    await refreshLists('requests');
+    await refreshLists('requests', 'members');
   });
   const withdraw = useAttempt(async () => {
     await services().api.withdrawRequest({ id });
-    await refreshLists('requests');
+    await refreshLists('requests', 'members');
   });
 
   async function askToWithdraw(): Promise<void> {
