@@ -25,6 +25,7 @@ export * from './rules/inviteCodes';
 export * from './rules/masks';
 export * from './rules/match';
 export * from './rules/points';
+export * from './rules/profileGaps';
 export * from './rules/sessionMachine';
 export * from './rules/sessionStanding';
 export * from './socket';

@@ -7,6 +7,7 @@ import { stayConnected } from '../store/connection';
 import { useLogin } from '../store/login';
 import { MeContext, useMeQuery } from '../store/me';
 import { followMessages } from '../store/messages';
+import { useOnboardingOpen } from '../store/onboarding';
 import { keepPushesRegistered } from '../store/pushes';
 import { runSendQueue } from '../store/sendQueue';
 import { followSessions } from '../store/sessions';
@@ -29,6 +30,7 @@ function SignedIn(): ReactElement {
 
   const query = useMeQuery();
   const me = query.data;
+  const onboarding = useOnboardingOpen(me);
   if (!me)
     return (
       <Screen>
@@ -38,7 +40,7 @@ function SignedIn(): ReactElement {
 
   return (
     <MeContext value={me}>
-      {me.profileComplete ? <MemberStack /> : <OnboardingFlow />}
+      {onboarding ? <OnboardingFlow /> : <MemberStack />}
     </MeContext>
   );
 }

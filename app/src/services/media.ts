@@ -15,9 +15,9 @@ export interface MediaService {
   sourceOf(path: string): { uri: string; headers?: Record<string, string> };
 }
 
+export type PhotoSource = 'camera' | 'library';
+
 export interface PhotoPicker {
-  pick(
-    source: 'camera' | 'library'
-  ): Promise<LocalPhoto | 'cancelled' | 'denied'>;
+  pick(source: PhotoSource): Promise<LocalPhoto | 'cancelled' | 'denied'>;
   openSettings(): Promise<void>;
 }

@@ -21,7 +21,7 @@ export function ageProblem(
 ): AgeProblem | null {
   const { min, max } = LIMITS.age;
   const age = ageOf(birthYear, now);
-  if (age < 0 || age > max) {
+  if (!Number.isInteger(age) || age < 0 || age > max) {
     return {
       field: 'birthYear',
       message: 'Enter the year you were born, such as 1995.',

@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { Screen, TopBar } from '../../components/layout';
+import { TopBar } from '../../components/layout';
+import { PhotoAlbum } from '../../components/profile/PhotoAlbum';
+import type { MemberScreenProps } from '../../navigation/routes';
 
-export function PhotosScreen(): ReactElement {
-  return <Screen header={<TopBar title="Photos" />}>{null}</Screen>;
+export function PhotosScreen({
+  navigation,
+}: MemberScreenProps<'Photos'>): ReactElement {
+  return (
+    <PhotoAlbum
+      header={<TopBar title="Photos" />}
+      action={{ label: 'Done', run: navigation.goBack }}
+    />
+  );
 }

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { colors, spacing } from '../../../theme';
+import { AppText, Icon, Tappable } from '../../ui';
+import { TileFrame } from './TileFrame';
+
+interface Props {
+  label: string;
+  /** A picked photo is being resized. */
+  busy: boolean;
+  onPress: () => void;
+}
+
+export function AddTile({ label, busy, onPress }: Props): ReactElement {
+  return (
+    <TileFrame style={styles.outline}>
+      <Tappable
+        aria-label={label}
+        aria-busy={busy}
+        disabled={busy}
+        onPress={onPress}
+        style={styles.content}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          <Icon name="add" size={28} color="muted" />
+        )}
+        <AppText variant="small" color="muted">
+          Add
+        </AppText>
+      </Tappable>
+    </TileFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.muted },
+  content: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+});

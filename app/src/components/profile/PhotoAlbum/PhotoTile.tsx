@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Sortable from 'react-native-sortables';
+import type { Photo } from '@repfellow/contract';
+
+import { spacing } from '../../../theme';
+import { InfoPill, ServerImage } from '../../ui';
+import { TileFrame } from './TileFrame';
+
+interface Props {
+  photo: Photo;
+  name: string;
+  main: boolean;
+  onPress: () => void;
+}
+
+/** The picture tells a tap from a drag. The corner button does the same for screen readers and keyboards. */
+export function PhotoTile({ photo, name, main, onPress }: Props): ReactElement {
+  return (
+    <TileFrame
+      corner={{ icon: 'pencil', label: `Edit ${name.toLowerCase()}`, onPress }}
+    >
+      <Sortable.Touchable onTap={onPress} style={styles.picture}>
+        <ServerImage
+          path={photo.cardUrl}
+          label={name}
+          style={StyleSheet.absoluteFill}
+        />
+        {main && <InfoPill label="Main" />}
+      </Sortable.Touchable>
+    </TileFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    padding: spacing.sm,
+  },
+});

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Image } from 'expo-image';
+
+import { hideToast } from '../../../services/toasts';
+import { dropUploads, sendUpload, type Upload } from '../../../store/photos';
+import { colors, spacing } from '../../../theme';
+import { AppText, Icon, StepBar, Tappable } from '../../ui';
+import { TileFrame } from './TileFrame';
+
+const PROGRESS_STEPS = 5;
+
+export function UploadTile({ upload }: { upload: Upload }): ReactElement {
+  const preview = (
+    <Image
+      alt=""
+      accessibilityLabel=""
+      source={upload.photo}
+      style={[StyleSheet.absoluteFill, styles.preview]}
+    />
+  );
+
+  function retry(): void {
+    hideToast();
+    void sendUpload(upload.id);
+  }
+
+  return upload.failed ? (
+    <TileFrame
+      corner={{
+        icon: 'close',
+        label: 'Discard upload',
+        onPress: () => dropUploads(upload.id),
+      }}
+      style={[styles.tile, styles.failed]}
+    >
+      {preview}
+      <Tappable onPress={retry} style={[styles.content, styles.retry]}>
+        <Icon name="refresh" size={24} color="error" />
+        <AppText
+          variant="small"
+          color="error"
+          center
+          maxFontSizeMultiplier={1.4}
+        >
+          Retry upload
+        </AppText>
+      </Tappable>
+    </TileFrame>
+  ) : (
+    <TileFrame style={styles.tile}>
+      {preview}
+      <View style={styles.content}>
+        <AppText variant="small" center numberOfLines={1} adjustsFontSizeToFit>
+          Uploading
+        </AppText>
+        <StepBar
+          label="Uploading"
+          filled={Math.floor(upload.progress * PROGRESS_STEPS)}
+          total={PROGRESS_STEPS}
+        />
+      </View>
+    </TileFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { backgroundColor: colors.card },
+  failed: { borderWidth: 1, borderColor: colors.error },
+  preview: { opacity: 0.15 },
+  content: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+  },
+  retry: { alignItems: 'center', paddingTop: spacing.lg },
+});
