@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { EntityManager } from 'typeorm';
 
 import type { Clock } from './adapters/clock';
+import type { IdentityVerifier } from './adapters/identityVerifier';
 import type { Mailer } from './adapters/mailer';
 import type { PhotoStore } from './adapters/photoStore';
 import type { PushGateway } from './adapters/push/gateway';
@@ -11,6 +12,7 @@ import type { Live } from './realtime/live';
 /** All that differs between production and development. */
 export interface Services {
   clock: Clock;
+  identityVerifier: IdentityVerifier;
   mailer: Mailer;
   photoStore: PhotoStore;
   pushGateway: PushGateway;

@@ -6,6 +6,8 @@ import { SOCIAL_PROVIDERS } from '../vocabulary';
 import { Me } from './profiles';
 import type { RouteTable } from './route';
 
+export const PROVIDER_NAMES = { apple: 'Apple', google: 'Google' } as const;
+
 const BAD_EMAIL = 'Enter an email address, like kim@example.com.';
 const email = z
   .string(BAD_EMAIL)
@@ -27,7 +29,7 @@ const password = storableString()
 const ticket = storableString().min(1).max(200);
 const code = z
   .string()
-  .trim()
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the six digits from the email.');
 
 export const Credentials = z.object({ email, password });
@@ -38,6 +40,14 @@ export const SignInFields = z.object({
   password: storableString().min(1, 'Enter your password.'),
 });
 
+export const CodeAnswer = z.object({ ticket, code });
+export type CodeAnswer = z.infer<typeof CodeAnswer>;
+
+export const ResetRequest = z.object({ email });
+export const ResetAnswer = CodeAnswer.extend({ password });
+
+const Ticket = z.object({ ticket: z.string() });
+
 export const Login = z.object({ token: z.string(), user: Me });
 export type Login = z.infer<typeof Login>;
 
@@ -45,11 +55,12 @@ export const accountRoutes = {
   signUp: {
     method: 'POST',
     path: '/auth/signup',
-    summary: 'Start signing up. A code goes out by mail.',
+    summary:
+      'Start signing up. A code goes out by mail; call again for a new one.',
     access: 'guest',
     rateLimit: 'mailedCodes',
     input: Credentials,
-    output: z.object({ ticket: z.string() }),
+    output: Ticket,
   },
   verifySignUp: {
     method: 'POST',
@@ -57,7 +68,7 @@ export const accountRoutes = {
     summary: 'Finish signing up with the mailed code.',
     access: 'guest',
     rateLimit: 'signIn',
-    input: z.object({ ticket, code }),
+    input: CodeAnswer,
     output: Login,
   },
   signIn: {
@@ -69,10 +80,30 @@ export const accountRoutes = {
     input: SignInFields,
     output: Login,
   },
+  requestReset: {
+    method: 'POST',
+    path: '/auth/reset',
+    summary:
+      'Start a password reset. A code goes out by mail; call again for a new one.',
+    access: 'guest',
+    rateLimit: 'mailedCodes',
+    input: ResetRequest,
+    output: Ticket,
+  },
+  verifyReset: {
+    method: 'POST',
+    path: '/auth/reset/verify',
+    summary: 'Set a new password with the mailed code. All earlier tokens end.',
+    access: 'guest',
+    rateLimit: 'signIn',
+    input: ResetAnswer,
+    output: Login,
+  },
   signInWithProvider: {
     method: 'POST',
     path: '/auth/social',
-    summary: 'Sign in or up with an Apple or Google identity token.',
+    summary:
+      'Sign in or up with an Apple or Google identity token, whose nonce claim is the hex SHA-256 of `nonce`.',
     access: 'guest',
     rateLimit: 'signIn',
     input: z.object({

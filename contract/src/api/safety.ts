@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
-import { nothing, text, uuid } from '../fields';
+import { cursor, instant, nothing, pageOf, text, uuid } from '../fields';
 import { LIMITS } from '../limits';
 import { REPORT_REASONS } from '../vocabulary';
+import { inviteCode } from './discover';
+import { moderationRoutes } from './moderation';
 import type { RouteTable } from './route';
 
 export const NewReport = z.object({
@@ -10,15 +12,31 @@ export const NewReport = z.object({
   targetId: uuid,
   reason: z.enum(REPORT_REASONS, 'Pick a reason.'),
   text: text('The details', { max: LIMITS.reportText }).default(''),
+  inviteCode: inviteCode.optional(),
 });
+
+/** The name is as it was at the block, so the list is no way to watch someone. */
+export const BlockedMember = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  blockedAt: instant,
+});
+export type BlockedMember = z.infer<typeof BlockedMember>;
 
 export const safetyRoutes = {
   block: {
     method: 'POST',
     path: '/blocks',
     summary: 'Block someone. They are not told.',
-    input: z.object({ userId: uuid }),
+    input: z.object({ userId: uuid, inviteCode: inviteCode.optional() }),
     output: nothing,
+  },
+  listBlocks: {
+    method: 'GET',
+    path: '/blocks',
+    summary: 'The members whom I blocked, newest first.',
+    input: z.object({ cursor }),
+    output: pageOf(BlockedMember),
   },
   unblock: {
     method: 'DELETE',
@@ -35,4 +53,5 @@ export const safetyRoutes = {
     input: NewReport,
     output: nothing,
   },
+  ...moderationRoutes,
 } satisfies RouteTable;

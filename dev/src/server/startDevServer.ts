@@ -12,6 +12,7 @@ import { settableClock } from './clock';
 import { claimDevDatabase } from './database';
 import { type DevControls, devRoutes } from './devRoutes';
 import { DEV_PHOTO_FOLDER } from './environment';
+import { previewVerifier } from './previewVerifier';
 import { mailbox, pushRecorder } from './recorders';
 
 export interface DevServerOptions {
@@ -61,6 +62,7 @@ export async function startDevServer(
     front: routes,
     services: {
       clock,
+      identityVerifier: previewVerifier,
       mailer: controls.mailbox,
       pushGateway: controls.pushes,
       photoStore: folderPhotoStore(DEV_PHOTO_FOLDER),

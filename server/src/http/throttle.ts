@@ -8,6 +8,7 @@ import {
   Refusal,
 } from '@repfellow/contract';
 import { formatDistanceStrict } from 'date-fns';
+import ipaddr from 'ipaddr.js';
 import {
   type RateLimiterAbstract,
   RateLimiterMemory,
@@ -55,7 +56,7 @@ export function databaseThrottle(dataSource: DataSource): Throttle {
 
   return {
     async count(name, { account, address }) {
-      await countStored(name, 'perAddress', address);
+      await countStored(name, 'perAddress', address && networkOf(address));
       await countStored(name, 'perAccount', account);
     },
     countEvent: (event, userId) =>
@@ -67,6 +68,12 @@ export function databaseThrottle(dataSource: DataSource): Throttle {
         userId
       ),
   };
+}
+
+/** One IPv6 customer has a whole /64 to take addresses from. */
+function networkOf(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
 async function consume(

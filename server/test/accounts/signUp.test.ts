@@ -99,7 +99,7 @@ test('signing up with a taken address answers as with a free one, and changes no
   for (let tries = 0; tries < 6; tries++)
     expect(await guess(taken)).toEqual(await guess(free));
 
-  expect(taken.code).toBeUndefined();
+  expect(taken.code).toBe('');
   expect(world.mailbox.sentTo(kim.email)[0].subject).toMatch(/already have/);
   await expectRefusal(
     guest.signIn({ email: kim.email, password: 'a stranger’s password' }),

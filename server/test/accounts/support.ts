@@ -1,27 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { httpDriver } from '../../../dev/src/driver/http';
+import { PASSWORD } from '../../../dev/src/driver/accounts';
+import { signUpByMail } from '../../../dev/src/driver/signUp';
 
-export const PASSWORD = 'squat rack at seven';
+export * from '../../../dev/src/driver/accounts';
 
 export const newAddress = () => `${randomUUID()}@example.com`;
 
-export function mailedCode(world, email) {
-  return world.mailbox.sentTo(email)[0].text.match(/\d{6}/)?.[0];
-}
+export const otherCode = (code) => (code === '000000' ? '000001' : '000000');
 
-export function otherCode(code) {
-  return code === '000000' ? '000001' : '000000';
-}
-
-/** Signs up by the routes, and gives a member who has no profile yet. */
 export async function register(world, email = newAddress()) {
-  const { ticket } = await world.guest.signUp({ email, password: PASSWORD });
-  const { token, user } = await world.guest.verifySignUp({
-    ticket,
-    code: mailedCode(world, email),
-  });
-  return { ...user, token, api: httpDriver(world.url, token) };
+  const credentials = { email, password: PASSWORD };
+  return {
+    email,
+    ...(await signUpByMail(world.url, world.mailbox, credentials)),
+  };
 }
 
 /** How each call ended: `ok`, or its refusal's message. */
@@ -29,4 +22,40 @@ export async function outcomes(calls) {
   return (await Promise.allSettled(calls)).map((call) =>
     call.status === 'fulfilled' ? 'ok' : call.reason.message
   );
+}
+
+export const refusalOf = (call) =>
+  call.then(
+    () => Promise.reject(new Error('The call was not refused.')),
+    (refusal) => refusal.body ?? Promise.reject(refusal)
+  );
+
+export const ask = (from, to, note = '') =>
+  from.api.sendRequest({ id: randomUUID(), toId: to.id, note });
+
+export async function confirmedSession(
+  { ana, ben, chatId },
+  startAt = '2027-02-02T07:00:00Z'
+) {
+  const { id, revision } = await ana.api.proposeSession({
+    id: randomUUID(),
+    chatId,
+    startAt,
+    durationMin: 60,
+    workoutType: 'Leg day',
+  });
+  return ben.api.confirmSession({ id, revision });
+}
+
+/** Gives a function that reads the pushes which this member gets from now on. */
+export async function watchPushes(world, member) {
+  await world.catchUp();
+  const token = randomUUID();
+  await member.api.registerDevice({ token, platform: 'ios' });
+  return async () => {
+    await world.catchUp();
+    return world.pushes
+      .sentTo(token)
+      .map(({ type, title, body }) => ({ type, title, body }));
+  };
 }

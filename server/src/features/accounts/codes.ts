@@ -1,16 +1,16 @@
 import { randomInt } from 'node:crypto';
-import { LIMITS, Refusal } from '@repfellow/contract';
+import {
+  type CodeAnswer,
+  LIMITS,
+  Refusal,
+  Unavailable,
+} from '@repfellow/contract';
 import { addMinutes } from 'date-fns';
 
 import { type Action, type Context, transact } from '../../context';
 import { MailedCodeRow, UserRow } from '../../db/entities';
 import { codeLetter } from './mails';
 import { hashSecret, newSecret } from './tokens';
-
-export interface CodeAnswer {
-  ticket: string;
-  code: string;
-}
 
 type CodeRequest = Pick<MailedCodeRow, 'purpose' | 'email' | 'passwordHash'>;
 
@@ -42,7 +42,14 @@ export async function mailCode(
     codeHash: code && hashCode({ ticket, code }),
     expiresAt: addMinutes(ctx.clock.now(), LIMITS.codeMinutes),
   });
-  await ctx.mailer.send({ to: email, ...codeLetter(purpose, code) });
+  await ctx.mailer
+    .send({ to: email, ...codeLetter(purpose, code) })
+    .catch((cause: unknown) => {
+      throw new Unavailable(
+        'We couldn’t send the email. Check the address, and try again in a moment.',
+        { cause }
+      );
+    });
   return { ticket };
 }
 
@@ -82,4 +89,13 @@ export async function redeemCode<Result>(
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
+}
+
+/** Skips a code that is being redeemed, whose call may be waiting for the member's lock. */
+export async function endCodesOf(tx: Action, email: string): Promise<void> {
+  const codes = await tx.db.find(MailedCodeRow, {
+    where: { email },
+    lock: { mode: 'pessimistic_write', onLocked: 'skip_locked' },
+  });
+  await tx.db.remove(codes);
 }

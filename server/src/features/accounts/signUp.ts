@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { type Login, type ParsedInput, Refusal } from '@repfellow/contract';
+import {
+  type CodeAnswer,
+  type Login,
+  type ParsedInput,
+  Refusal,
+} from '@repfellow/contract';
 
 import type { Context } from '../../context';
 import { PasswordRow, UserRow } from '../../db/entities';
-import { type CodeAnswer, mailCode, redeemCode } from './codes';
+import { mailCode, redeemCode } from './codes';
 import { hashPassword } from './passwords';
 import { admit } from './signIn';
 

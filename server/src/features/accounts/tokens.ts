@@ -7,7 +7,8 @@ import { LoginTokenRow, UserRow } from '../../db/entities';
 import { columnsOf, queryPrepared } from '../../db/prepared';
 
 export const TOKEN_IDLE_MS = 90 * millisecondsInDay;
-const ACTIVITY_STEP_MS = 10 * millisecondsInMinute;
+/** A socket adds up to a minute, which keeps activity right to within ten. */
+const ACTIVITY_STEP_MS = 9 * millisecondsInMinute;
 
 export function newSecret(): string {
   return randomBytes(32).toString('base64url');

@@ -122,25 +122,28 @@ export async function maySeePhotosOf(
 
 /**
  * Refuses unless the viewer can block or report this member: someone in sight,
- * or a past contact, whatever has become of them. Having blocked or reported
- * them counts, since a report may hide a profile just before the offer to block.
+ * or a past contact, whatever has become of them. Having reported them counts,
+ * since a report may hide a profile just before the offer to block.
  */
 export async function requireEncounter(
   ctx: Context,
   viewer: UserRow,
   memberId: string,
   { invited = false } = {}
-): Promise<void> {
-  const rows = await queryPrepared(
+): Promise<{ visibleName: string | null }> {
+  const reported = `EXISTS (SELECT FROM reports WHERE reporter_id = $1 AND target_id = $2)`;
+  const [row] = await queryPrepared<{ visibleName: string | null }>(
     ctx.db,
-    `SELECT FROM ${MEMBER_WITH_TIES} WHERE u.id = $2 AND (
-       ${IN_SIGHT} OR ${EVER_BUDDIES}
+    `SELECT CASE WHEN ${IN_SIGHT} OR ((${EVER_BUDDIES} OR ${reported}) AND ${reachableSql('u', '$1')})
+       THEN u.display_name END AS "visibleName"
+     FROM ${MEMBER_WITH_TIES} WHERE u.id = $2 AND (
+       ${IN_SIGHT} OR ${EVER_BUDDIES} OR ${reported}
        OR EXISTS (SELECT FROM requests WHERE (from_id, to_id) IN (($1, $2), ($2, $1)))
-       OR EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2)
-       OR EXISTS (SELECT FROM reports WHERE reporter_id = $1 AND target_id = $2))`,
+       OR EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2))`,
     looking(ctx, viewer, memberId, invited)
   );
-  if (rows.length === 0) throw memberNotFound();
+  if (!row) throw memberNotFound();
+  return row;
 }
 
 /**
