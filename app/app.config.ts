@@ -5,6 +5,8 @@ const APP_ID = env.APP_ID ?? 'app.repfellow';
 const BACKGROUND = '#100e0d';
 const ACCENT = '#ff8347';
 const appleSignIn = env.APPLE_SIGN_IN === 'on';
+/** Google returns to an iOS app by its client id, reversed. */
+const googleScheme = `com.googleusercontent.apps.${env.GOOGLE_IOS_CLIENT_ID?.split('.')[0] ?? 'unused'}`;
 
 const config: ExpoConfig = {
   name: 'Repfellow',
@@ -61,6 +63,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // Also without a client, since it makes Google's pods build.
+    ['react-native-nitro-google-signin', { iosUrlScheme: googleScheme }],
     [
       'react-native-maps',
       {
@@ -78,7 +82,6 @@ const config: ExpoConfig = {
     appleSignIn,
     googleWebClientId: env.GOOGLE_WEB_CLIENT_ID,
     googleIosClientId: env.GOOGLE_IOS_CLIENT_ID,
-    googleAndroidClientId: env.GOOGLE_ANDROID_CLIENT_ID,
   },
 };
 

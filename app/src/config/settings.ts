@@ -11,6 +11,5 @@ export const settings = z
     appleSignIn: z.boolean(),
     googleWebClientId: z.string().optional(),
     googleIosClientId: z.string().optional(),
-    googleAndroidClientId: z.string().optional(),
   })
   .parse(Constants.expoConfig?.extra);

@@ -1,38 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Person } from '@repfellow/contract';
 
-import { services } from '../services';
 import { confirm, type MenuEntry } from '../store/prompts';
-import { useAttempt } from './useAttempt';
+import { BLOCK_EFFECTS, useBlock } from './useBlock';
 
-type Subject = Pick<Person, 'id' | 'displayName' | 'former'>;
-
-/** Gives Report and Block, as entries for the menu of any screen that shows a member. */
-export function useSafetyMenu(): (person: Subject) => MenuEntry[] {
+/**
+ * Gives Report and Block, as entries for the menu of any screen that shows a
+ * member. `inviteCode` is for a profile that was opened by one.
+ */
+export function useSafetyMenu(
+  inviteCode?: string
+): (person: Pick<Person, 'id' | 'displayName'>) => MenuEntry[] {
   const navigation = useNavigation();
-  const block = useAttempt(async (userId: string) => {
-    await services().api.block({ userId });
-    navigation.navigate('Tabs', undefined, { pop: true });
-  });
+  const block = useBlock();
 
-  async function askToBlock({ id, displayName }: Subject): Promise<void> {
-    const agreed = await confirm({
-      title: `Block ${displayName}?`,
-      body: 'You won’t see each other again, your chat goes, and planned sessions are cancelled. They aren’t told.',
-      action: 'Block',
-    });
-    if (agreed) await block.run(id);
-  }
+  return ({ id: userId, displayName }) => {
+    const subject = { userId, displayName, inviteCode };
 
-  return (person) => [
-    {
-      label: 'Report',
-      onPress: () =>
-        navigation.navigate('Report', {
-          userId: person.id,
-          displayName: person.displayName,
-        }),
-    },
-    { label: 'Block', kind: 'danger', onPress: () => askToBlock(person) },
-  ];
+    async function askToBlock(): Promise<void> {
+      const agreed = await confirm({
+        title: `Block ${displayName}?`,
+        body: BLOCK_EFFECTS,
+        action: 'Block',
+      });
+      if (agreed) await block.run(subject);
+    }
+
+    return [
+      {
+        label: 'Report',
+        onPress: () => navigation.navigate('Report', subject),
+      },
+      { label: 'Block', kind: 'danger', onPress: askToBlock },
+    ];
+  };
 }

@@ -18,10 +18,13 @@ export interface LoginVault {
   clear(): Promise<void>;
 }
 
+export interface ProviderProof {
+  idToken: string;
+  /** The token holds only its hash, so the token alone signs nobody in. */
+  nonce: string;
+}
+
 /** The providers that this build can use. A flow gives null when it is cancelled. */
 export type SocialSignIn = Partial<
-  Record<
-    SocialProvider,
-    () => Promise<{ idToken: string; nonce: string } | null>
-  >
+  Record<SocialProvider, () => Promise<ProviderProof | null>>
 >;

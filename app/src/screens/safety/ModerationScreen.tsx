@@ -1,7 +1,26 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen, TopBar } from '../../components/layout';
+import { SegmentTabs } from '../../components/ui';
+import { spacing } from '../../theme';
+import { ReportQueue } from './Moderation/ReportQueue';
+import { RestrictedMembers } from './Moderation/RestrictedMembers';
+
+const TABS = { reports: 'Open reports', restricted: 'Restricted' };
 
 export function ModerationScreen(): ReactElement {
-  return <Screen header={<TopBar title="Moderation" />}>{null}</Screen>;
+  const [tab, setTab] = useState<keyof typeof TABS>('reports');
+  return (
+    <Screen header={<TopBar title="Moderation" />} scroll={false}>
+      <View style={styles.tabs}>
+        <SegmentTabs labels={TABS} value={tab} onChange={setTab} />
+      </View>
+      {tab === 'reports' ? <ReportQueue /> : <RestrictedMembers />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});
