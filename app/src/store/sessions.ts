@@ -17,6 +17,7 @@ import {
 import { services } from '../services';
 import { daysFrom } from '../utils/dates';
 import { serverNow, useFromNow } from './clock';
+import { useConnection } from './connection';
 import { useMe } from './me';
 import {
   type ListKey,
@@ -162,8 +163,10 @@ export function rememberSession(changed: Session): void {
         pages: list.pages.map((page) => ({ ...page, items: swap(page.items) })),
       }
   );
-  // A write marks a list as fresh, though the session may belong in the other now.
-  void queryClient.invalidateQueries({ queryKey: LISTS, refetchType: 'none' });
+  // It may belong in another list now. An open socket says so with `changed`.
+  const refetchType = useConnection.getState().socketOpen ? 'none' : 'active';
+  for (const queryKey of [AGENDA, LISTS])
+    void queryClient.invalidateQueries({ queryKey, refetchType });
 }
 
 export function followSessions(): () => void {

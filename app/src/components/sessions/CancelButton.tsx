@@ -36,8 +36,8 @@ export function CancelButton({ session }: { session: Session }): ReactElement {
       ? 'is told, and your chat notes the short notice'
       : 'is told at once';
     const choice = await ask({
-      title: `Cancel ${workoutType}?`,
-      body: `It is planned for ${showStart(startAt, timeZone)}. ${partner.displayName} ${told}.`,
+      title: 'Call it off?',
+      body: `${workoutType}, ${showStart(startAt, timeZone)}. ${partner.displayName} ${told}.`,
       choices: [
         ...waysToCancel(session).map((way) => ({
           ...way,

@@ -26,9 +26,10 @@ export function SuggestedStarts({
   return (
     <Column gap="sm">
       <AppText variant="strong">{title}</AppText>
-      <Row wrap role="radiogroup" aria-label={title}>
+      <Row style={styles.tiles} role="radiogroup" aria-label={title}>
         {starts.map((start) => {
           const selected = start === value;
+          const time = showTime(start, timeZone);
           return (
             <Tappable
               key={start}
@@ -38,13 +39,22 @@ export function SuggestedStarts({
               onPress={() => onChange(start)}
               style={[styles.tile, selected && styles.selected]}
             >
-              <AppText variant="small" color={selected ? 'onTint' : 'muted'}>
+              <AppText
+                center
+                variant="small"
+                color={selected ? 'onTint' : 'muted'}
+              >
                 {daysFrom(serverNow(), start, timeZone) === 0
                   ? 'Today'
                   : showDay(start, timeZone)}
               </AppText>
-              <AppText variant="heading" color={selected ? 'onTint' : 'text'}>
-                {showTime(start, timeZone)}
+              {/* "12:00 PM" needs smaller type to fit a third of a small phone. */}
+              <AppText
+                center
+                variant={time.length > 5 ? 'strong' : 'heading'}
+                color={selected ? 'onTint' : 'text'}
+              >
+                {time}
               </AppText>
             </Tappable>
           );
@@ -55,10 +65,9 @@ export function SuggestedStarts({
 }
 
 const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
   tile: {
-    flexGrow: 1,
-    minWidth: '31%',
-    alignItems: 'center',
+    flex: 1,
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
     borderWidth: 2,

@@ -1,8 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 
 import { Screen, TabTitle } from '../../components/layout';
 import { Loadable, RoundButton } from '../../components/ui';
+import type { TabRoutes } from '../../navigation/routes';
 import { useFromNow } from '../../store/clock';
 import { useMe } from '../../store/me';
 import { useAgenda, useWaitingForMe } from '../../store/sessions';
@@ -13,7 +15,9 @@ import { UpcomingAndPast } from './Schedule/UpcomingAndPast';
 import { WaitingForMe } from './Schedule/WaitingForMe';
 import { WeeklyGoal } from './Schedule/WeeklyGoal';
 
-export function ScheduleScreen(): ReactElement {
+export function ScheduleScreen({
+  navigation: tab,
+}: BottomTabScreenProps<TabRoutes>): ReactElement {
   const navigation = useNavigation();
   const { city } = useMe();
   const agenda = useAgenda();
@@ -21,6 +25,10 @@ export function ScheduleScreen(): ReactElement {
   const today = useFromNow((now) => calendarDay(now, city?.timeZone));
   const [day, setDay] = useState<string>();
   const plan = (): void => navigation.navigate('SessionEditor', {});
+
+  // One day's view hides what the tab's badge points to.
+  useEffect(() => tab.addListener('tabPress', () => setDay(undefined)), [tab]);
+  useEffect(() => setDay(undefined), [today]);
 
   return (
     <Screen

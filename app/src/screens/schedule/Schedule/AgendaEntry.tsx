@@ -60,7 +60,7 @@ export function AgendaEntry({
             </Row>
             <Row gap="xs" style={styles.top}>
               <Portrait person={partner} size={20} />
-              <AppText variant="small" color="muted" numberOfLines={2}>
+              <AppText variant="small" color="muted">
                 {partner.displayName}
                 {gym && ` · ${gym.name}`}
               </AppText>

@@ -68,7 +68,7 @@ export function SevenDays({
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.sm },
-  days: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.md },
+  days: { flexGrow: 1, paddingHorizontal: spacing.md },
   day: {
     flexGrow: 1,
     minWidth: TOUCH_SIZE,

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import {
   REMINDER_OFFSETS,
+  reminderMoment,
   type ReminderOffset,
   type Session,
 } from '@repfellow/contract';
+import { differenceInMinutes } from 'date-fns';
 
 import {
   OFFSET_NAMES,
@@ -12,6 +14,8 @@ import {
 import { useSessionChange } from '../../../components/sessions/useSessionChange';
 import { AppText, Chip, Column, Row } from '../../../components/ui';
 import { services } from '../../../services';
+import { showToast } from '../../../services/toasts';
+import { serverNow } from '../../../store/clock';
 
 const TITLE = 'Remind me before';
 
@@ -20,11 +24,19 @@ export function MyReminder({
 }: {
   session: Session;
 }): ReactElement | null {
-  const { id } = session;
+  const { id, startAt } = session;
   const offset = useReminderOffset(session);
-  const change = useSessionChange((minutes: ReminderOffset) =>
-    services().api.setReminder({ id, minutes })
-  );
+  const change = useSessionChange(async (minutes: ReminderOffset) => {
+    const changed = await services().api.setReminder({ id, minutes });
+    const moment = reminderMoment(startAt, minutes, serverNow());
+    if (moment && differenceInMinutes(startAt, moment) < minutes) {
+      showToast({
+        tone: 'notice',
+        text: 'That moment has passed, so the next shorter one applies.',
+      });
+    }
+    return changed;
+  });
   if (!offset) return null;
 
   return (

@@ -1,32 +1,28 @@
 import type { ReactElement } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { isUpcoming, type Session } from '@repfellow/contract';
 
-import { Portrait } from '../../../components/people/Portrait';
 import { GymCard } from '../../../components/places/GymCard';
 import { FactLine } from '../../../components/sessions/FactLine';
 import { SessionTime } from '../../../components/sessions/SessionTime';
 import { StandingPill } from '../../../components/sessions/StandingPill';
-import { AppText, ListRow, Panel, Row } from '../../../components/ui';
+import { AppText, Panel, PillButton, Row } from '../../../components/ui';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { services } from '../../../services';
 import { useFromNow } from '../../../store/clock';
 import { MyReminder } from './MyReminder';
+import { PartnerPanel } from './PartnerPanel';
 
 export function SessionFactsheet({
   session,
 }: {
   session: Session;
 }): ReactElement {
-  const navigation = useNavigation();
-  const { id, chatId, status, partner, gym, notes } = session;
+  const { id, status, gym, notes } = session;
   const upcoming = useFromNow((now) => isUpcoming(session, now));
   const addToCalendar = useAttempt(async () => {
     const { api, shareSheet } = services();
     await shareSheet.shareCalendarFile(await api.getCalendarFile({ id }));
   });
-  const openProfile = (): void =>
-    navigation.navigate('MemberProfile', { userId: partner.id });
 
   return (
     <>
@@ -39,30 +35,17 @@ export function SessionFactsheet({
       <Panel>
         <SessionTime session={session} />
         {!!notes && <FactLine icon="document-text-outline" text={notes} />}
-      </Panel>
-      <Panel rows>
-        <ListRow
-          title={partner.displayName}
-          leading={<Portrait person={partner} size={44} />}
-          onPress={partner.former ? undefined : openProfile}
-        />
-        {!partner.former && (
-          <ListRow
-            icon="chatbubble-outline"
-            title="Message"
-            onPress={() =>
-              navigation.navigate('Chat', { chatId }, { pop: true })
-            }
-          />
-        )}
         {upcoming && status === 'confirmed' && (
-          <ListRow
+          <PillButton
+            kind="plain"
             icon="share-outline"
-            title="Add to calendar"
+            label="Add to calendar"
+            busy={addToCalendar.busy}
             onPress={addToCalendar.run}
           />
         )}
       </Panel>
+      <PartnerPanel session={session} />
       <MyReminder session={session} />
       {gym && <GymCard gym={gym} />}
     </>

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { LIMITS, type PlanHints } from '@repfellow/contract';
 
 import { Screen, TopBar } from '../../../components/layout';
@@ -21,16 +21,25 @@ export function PlanForm({ firstHints, purpose }: Props): ReactElement {
   const [hints] = useState(firstHints);
   const { control, workouts, propose } = usePlan(hints, purpose);
   const weeks = useWatch({ control, name: 'weeks' });
+  const { errors } = useFormState({ control });
 
   return (
     <Screen
       header={<TopBar title={`Plan with ${hints.partner.displayName}`} />}
       footer={
-        <PillButton
-          label={weeks ? `Propose ${weeks} sessions` : 'Propose session'}
-          busy={propose.busy}
-          onPress={propose.run}
-        />
+        <>
+          {/* These fields can't take the focus, and may have scrolled out of sight. */}
+          {(errors.startAt || errors.weeks) && (
+            <AppText variant="small" color="error" center>
+              Check the date and time at the top.
+            </AppText>
+          )}
+          <PillButton
+            label={weeks ? `Propose ${weeks} sessions` : 'Propose session'}
+            busy={propose.busy}
+            onPress={propose.run}
+          />
+        </>
       }
     >
       {purpose.today && !hints.todayAt && (
