@@ -1,7 +1,7 @@
 import type { AppServices } from '@repfellow/app/src/services';
 import { serverServices } from '@repfellow/app/src/services/api';
 
-import { browserGymMap } from './GymMap';
+import { SketchGymMap } from './GymMap';
 import { browserPhotoPicker, toFormFile } from './photos';
 import { browserPush } from './push';
 import { SERVER_URL } from './serverUrl';
@@ -20,7 +20,7 @@ export function browserServices(): AppServices {
     social: browserSocialSignIn(),
     photoPicker: browserPhotoPicker,
     shareSheet: browserShareSheet,
-    GymMap: browserGymMap(),
+    GymMap: SketchGymMap,
     StartPicker: BrowserStartPicker,
   };
 }
