@@ -6,6 +6,11 @@ export function kmBetween(one: Pin, other: Pin): number {
   return distance(one.lng, one.lat, other.lng, other.lat);
 }
 
+/** How long a degree of longitude is here, in degrees of latitude. */
+export function degreeWidthAt({ lat }: Pin): number {
+  return Math.cos((lat * Math.PI) / 180);
+}
+
 /** Gives the items within `km` of a point, nearest first. */
 export type Vicinity<Item> = (
   centre: Pin,

@@ -9,6 +9,8 @@ export interface CityName {
   weight: number;
 }
 
+export const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
+
 export const OWN_NAME = 1;
 // GeoNames doesn't say which other names are in use. One that begins like the
 // city's own (Roma) is a safer bet than the rest (Wien, but also Vindobona).
@@ -53,23 +55,42 @@ function namesOf(city: CityRecord): CityName[] {
   ];
 }
 
-let sorted: CityName[] | undefined;
+let byInitial: Map<string, CityName[]> | undefined;
+const sorted = new Set<CityName[]>();
 
-function allNames(): CityName[] {
-  sorted ??= atlas()
-    .cities.flatMap(namesOf)
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
-  return sorted;
+/** Each letter's names are sorted when first asked for, which spreads the cost. */
+function namesUnder(initial: string): CityName[] {
+  if (!byInitial) {
+    byInitial = new Map(
+      [...ALPHABET, ...'0123456789'].map((letter) => [letter, []])
+    );
+    for (const city of atlas().cities) {
+      for (const name of namesOf(city))
+        byInitial.get(name.key.charAt(0))?.push(name);
+    }
+  }
+  const names = byInitial.get(initial) ?? [];
+  if (!sorted.has(names))
+    sorted.add(
+      names.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    );
+  return names;
 }
 
-export function namesStartingWith(prefix: string): CityName[] {
-  const names = allNames();
+function countBefore(names: CityName[], key: string): number {
   let [low, high] = [0, names.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if ((names[middle] as CityName).key < prefix) low = middle + 1;
+    if ((names[middle] as CityName).key < key) low = middle + 1;
     else high = middle;
   }
-  while (names[high]?.key.startsWith(prefix)) high++;
-  return names.slice(low, high);
+  return low;
+}
+
+export function namesStartingWith(prefix: string): CityName[] {
+  const names = namesUnder(prefix.charAt(0));
+  return names.slice(
+    countBefore(names, prefix),
+    countBefore(names, `${prefix}~`)
+  );
 }

@@ -8,7 +8,7 @@ import { plainKey } from '../spelling';
 import { searchTextOf } from './searchText';
 
 type GymFields = Pick<GymRow, 'cityId' | 'name' | 'address'> &
-  Partial<Pick<GymRow, 'id' | 'lat' | 'lng' | 'key' | 'imported'>> & {
+  Partial<Pick<GymRow, 'id' | 'lat' | 'lng' | 'imported'>> & {
     chain?: string;
   };
 

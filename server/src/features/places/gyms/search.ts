@@ -4,6 +4,7 @@ import type { Context } from '../../../context';
 import type { CityRow } from '../../../db/entities';
 import { queryPrepared } from '../../../db/prepared';
 import { atlas } from '../cities/atlas';
+import { degreeWidthAt } from '../geo';
 import { GYM_FIELDS } from '../present';
 import { searchWords } from '../spelling';
 import { namePattern, typoPatterns, wordPatterns } from './searchText';
@@ -45,7 +46,7 @@ export async function searchGyms(
         namePattern(words[0] ?? ''),
         place.metroId,
         place.lng,
-        Math.cos((place.lat * Math.PI) / 180),
+        degreeWidthAt(place),
         place.lat,
         count,
         ...patternLists,
