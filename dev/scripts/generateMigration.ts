@@ -1,12 +1,11 @@
 // Writes the migration that brings the schema in line with the entities.
-import { randomBytes } from 'node:crypto';
 import { appendFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { connectDatabase } from '@repfellow/server/db/dataSource';
 import { format, resolveConfig } from 'prettier';
 
-import { withClient, withDatabaseName } from '../src/server/database';
-import { DATABASE_URL, PROJECT_ROOT } from '../src/server/environment';
+import { PROJECT_ROOT } from '../src/server/environment';
+import { createEmptyDatabase } from '../src/server/scratchDatabase';
 
 const title = process.argv[2] ?? '';
 if (!/^[A-Z][A-Za-z]+$/.test(title)) {
@@ -32,22 +31,17 @@ async function pendingChanges(): Promise<{
   downQueries: Statement[];
 }> {
   const name = `repfellow_scratch_${randomBytes(6).toString('hex')}`;
-  return withClient(
-    withDatabaseName(DATABASE_URL, 'postgres'),
-    async (admin) => {
-      await admin.query(`CREATE DATABASE ${name}`);
-      const dataSource = await connectDatabase(
-        withDatabaseName(DATABASE_URL, name)
-      );
-      try {
-        await dataSource.runMigrations();
-        return await dataSource.driver.createSchemaBuilder().log();
-      } finally {
-        await dataSource.destroy();
-        await admin.query(`DROP DATABASE ${name}`);
-      }
+  return withClient(withDatabaseName('postgres'), async (admin) => {
+    await admin.query(`CREATE DATABASE ${name}`);
+    const dataSource = await connectDatabase(withDatabaseName(name));
+    try {
+      await dataSource.runMigrations();
+      return await dataSource.driver.createSchemaBuilder().log();
+    } finally {
+      await dataSource.destroy();
+      await admin.query(`DROP DATABASE ${name}`);
     }
-  );
+  });
 }
 
 const { upQueries, downQueries } = await pendingChanges();

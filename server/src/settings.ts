@@ -14,11 +14,10 @@ export const databaseSettings = z.object({
 
 /** Reads settings from the environment, and names each one that is missing or wrong. */
 export function readSettings<Schema extends z.ZodType>(
-  schema: Schema,
-  env: NodeJS.ProcessEnv = process.env
+  schema: Schema
 ): z.output<Schema> {
   const given = Object.fromEntries(
-    Object.entries(env).filter(([, value]) => value)
+    Object.entries(process.env).filter(([, value]) => value)
   );
   const result = schema.safeParse(given, {
     error: ({ input }) => (input === undefined ? 'is missing' : 'is not valid'),
@@ -30,4 +29,15 @@ export function readSettings<Schema extends z.ZodType>(
       .map(({ path, message }) => `The setting ${path.join('.')} ${message}.`)
       .join('\n')
   );
+}
+
+/** For an optional group: once one setting with this prefix is given, the rest are needed too. */
+export function readSettingGroup<Schema extends z.ZodType>(
+  prefix: string,
+  schema: Schema
+): z.output<Schema> | undefined {
+  const isUsed = Object.entries(process.env).some(
+    ([name, value]) => value && name.startsWith(prefix)
+  );
+  return isUsed ? readSettings(schema) : undefined;
 }

@@ -10,6 +10,7 @@ import type { DataSource } from 'typeorm';
 import type { Context, Services } from './context';
 import { connectDatabase, withStartupLock } from './db/dataSource';
 import { FEATURES } from './features';
+import { logAnswers } from './http/accessLog';
 import { answerFailures } from './http/failures';
 import { contractRouter } from './http/router';
 import type { Throttle } from './http/throttle';
@@ -66,7 +67,7 @@ export async function start(options: StartOptions): Promise<RunningServer> {
   app.set('trust proxy', options.trustProxy ?? false);
   app.set('etag', false);
   if (options.front) app.use(options.front);
-  app.use(helmet());
+  app.use(logAnswers(ctx.log), helmet());
   app.use(
     contractRouter(
       ctx,

@@ -15,7 +15,17 @@ export interface ScratchDatabase {
 const ADMIN_URL = withDatabaseName(DATABASE_URL, 'postgres');
 
 /** A new database beside DATABASE_URL's, migrated and with its cities, for a test or a benchmark. */
-export async function createScratchDatabase(): Promise<ScratchDatabase> {
+export function createScratchDatabase(): Promise<ScratchDatabase> {
+  return createFrom(ensureTemplate);
+}
+
+export function createEmptyDatabase(): Promise<ScratchDatabase> {
+  return createFrom(async () => 'template0');
+}
+
+async function createFrom(
+  template: (admin: pg.Client) => Promise<string>
+): Promise<ScratchDatabase> {
   const name = `repfellow_scratch_${randomBytes(6).toString('hex')}`;
   await withClient(ADMIN_URL, (admin) => admin.query('SELECT 1')).catch(
     (error: unknown) => {
@@ -24,7 +34,7 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
   );
   await withClient(ADMIN_URL, async (admin) => {
     await admin.query(
-      `CREATE DATABASE ${name} TEMPLATE ${await ensureTemplate(admin)}`
+      `CREATE DATABASE ${name} TEMPLATE ${await template(admin)}`
     );
   });
 
