@@ -110,7 +110,7 @@ test('bad rows are reported by line, and the rest go in', async () => {
     'Too far north,1 Road,95,-0.1',
     'Swapped,1 Road,-0.1,51.5',
     'Comma,1 Road, Soho,51.5,-0.1',
-    'N\0L,1 Road,51.5,-0.1',
+    `${'Long'.repeat(30)},1 Road,51.5,-0.1`,
     '"Open quote,1 Road,51.5,-0.1',
     'Anvil,"4 Forge Road,\nSoho",51.5,-0.1',
     '"Open again,1 Road,51.5,-0.1',

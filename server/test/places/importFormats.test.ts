@@ -43,6 +43,10 @@ test.each([
     ' name , address , lat , lng \n "Café  Anvil" , 4\u00a0Forge Road , 51.5 , −0.125 ',
   ],
   [
+    'exponents and unseen characters',
+    'name,address,lat,lng\nCafé An\u200bvil\0,4 Forge Road,5.15E+01,-1.25e-1',
+  ],
+  [
     'compass letters',
     'Longitude (°)|Latitude (°)|Address|Name\n0.125° W|51.5°N|4 Forge Road|Café Anvil',
   ],

@@ -40,7 +40,7 @@ export function addressOf(
   place: CityRecord
 ): { address: string; exact: boolean } {
   const street = streetLineOf(fields, place.country);
-  const exact = /\d/.test(street);
+  const exact = /\p{Nd}/u.test(street);
   const cityName = metroOf(place).name;
   const district =
     kmBetween(place, pin) > reachKm(place) ? `near ${place.name}` : place.name;

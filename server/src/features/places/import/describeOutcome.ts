@@ -26,11 +26,7 @@ function tally(names: string[]): string {
 
 function lineOf({ record: { place, fields }, detail }: Skipped): string {
   const name = fields.name && ` "${fields.name.slice(0, 60)}"`;
-  // A terminal would obey a file's control characters.
-  return `  ${place}${name}${detail ? `: ${detail}` : ''}`.replace(
-    /\p{Cc}/gu,
-    '�'
-  );
+  return `  ${place}${name}${detail ? `: ${detail}` : ''}`;
 }
 
 /** Each record that was left out, then the totals. */

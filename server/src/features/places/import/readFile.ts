@@ -34,7 +34,7 @@ export async function readGymFile(path: string): Promise<FileRecord[]> {
   } catch (error) {
     const { code = '', message } = error as NodeJS.ErrnoException;
     throw new OperatorProblem(
-      `Can’t read ${path}. ${CAUSES[code] ?? message}\nNothing was changed.`
+      `Nothing was imported from ${path}. ${CAUSES[code] ?? message}`
     );
   }
 }

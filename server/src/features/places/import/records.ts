@@ -63,17 +63,30 @@ export function fieldReader(names: string[]): (values: unknown[]) => Fields {
 /** How spreadsheets and data tools write "nothing". */
 const NO_VALUE = /^(null|none|nan|#?n\/?a|[-–—?]+)$/i;
 
+/** Soft hyphens and zero-width spaces, which come along with text copied from a web page. */
+const INVISIBLE = /[\u00ad\u200b\u2060]/g;
+
 function textOf(value: unknown): string {
   if (typeof value === 'object' || value === undefined) return '';
-  const text = String(value).replace(/\s+/g, ' ').trim().normalize();
+  const text = String(value)
+    .replace(INVISIBLE, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
   return NO_VALUE.test(text) ? '' : text;
 }
 
 /** Decimal degrees as people write them: -0.12, −0,12 or 0.12° W. */
 function degreesOf(text: string, letters: 'NS' | 'EW'): number {
   const [, digits, letter] =
-    new RegExp(`^([+-]?\\d*\\.?\\d+(?:E-\\d+)?) ?°? ?([${letters}])?$`).exec(
-      text.toUpperCase().replace(',', '.').replace(/^[−–]/, '-')
+    new RegExp(
+      `^([+-]?\\d*\\.?\\d+(?:E[+-]?\\d+)?) ?°? ?([${letters}])?$`
+    ).exec(
+      text
+        .normalize('NFKC')
+        .toUpperCase()
+        .replace(',', '.')
+        .replace(/^[−–]/, '-')
     ) ?? [];
   return letter === letters[1] ? -Math.abs(Number(digits)) : Number(digits);
 }
