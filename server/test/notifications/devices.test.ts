@@ -26,7 +26,7 @@ test('a push token belongs to the account that registered it last', async () => 
   expect(await pushCounts(ben, [token])).toEqual([1]);
 });
 
-test.each(['unregisterDevice'] as const)(
+test.each(['signOut', 'unregisterDevice'] as const)(
   '%s stops the pushes of that phone alone',
   async (route) => {
     const kim = await world.member();

@@ -1,5 +1,4 @@
 import { type NoticeContent, SWITCH_OF_NOTICE } from '@repfellow/contract';
-import { addMilliseconds, min } from 'date-fns';
 
 import type { Push, PushOutcome } from '../../adapters/push/gateway';
 import type { Context } from '../../context';
@@ -41,8 +40,11 @@ export async function deliver(ctx: Context, claim: Claim): Promise<Receipt> {
         receipt.deadTokens.push({ token, sentAt });
       } else if (outcome.result === 'retry') {
         const delayMs = retryDelayMs(failures, outcome.afterMs);
-        const dueAt = addMilliseconds(ctx.clock.now(), delayMs);
-        receipt.retries.push({ id, token, dueAt: min([dueAt, expiresAt]) });
+        // One that would come too late is cleared away when it expires.
+        const dueAt = new Date(
+          Math.min(+ctx.clock.now() + delayMs, +expiresAt)
+        );
+        receipt.retries.push({ id, token, dueAt });
       }
     })
   );

@@ -7,26 +7,45 @@ export interface Receipt {
   deadTokens: { token: string; sentAt: Date }[];
 }
 
-/** Writing the same receipts again changes nothing. */
+const CONTENT =
+  'notice_id, user_id, from_id, type, title, body, chat_id, session_id, expires_at';
+
+/**
+ * Deletes the sent rows, and queues a retry for each phone that failed. Waiting
+ * for a row that an action holds could deadlock, so those ids are given back.
+ * Writing a receipt twice changes nothing.
+ */
 export async function recordReceipts(
-  { db }: Context,
+  ctx: Context,
   receipts: Receipt[]
-): Promise<void> {
+): Promise<string[]> {
+  await dropDeadTokens(
+    ctx,
+    receipts.flatMap(({ deadTokens }) => deadTokens)
+  );
   // A retry is made from its row, so a notice withdrawn meanwhile gets none.
-  await db.query(
-    `WITH sent AS (DELETE FROM outbox WHERE id = ANY ($1) RETURNING *)
-     INSERT INTO outbox (notice_id, user_id, from_id, type, title, body, chat_id, session_id, expires_at,
-       due_at, device_token, failures)
-     SELECT notice_id, user_id, from_id, type, title, body, chat_id, session_id, expires_at,
-       retry."dueAt", retry.token, failures + 1
-     FROM sent JOIN json_to_recordset($2) AS retry (id bigint, token text, "dueAt" timestamptz) USING (id)`,
+  const held = await ctx.db.query<{ id: string }[]>(
+    `WITH sent AS (
+       DELETE FROM outbox
+       WHERE id = ANY (ARRAY(SELECT id FROM outbox WHERE id = ANY ($1) FOR UPDATE SKIP LOCKED))
+       RETURNING *),
+     retried AS (
+       INSERT INTO outbox (${CONTENT}, due_at, device_token, failures)
+       SELECT ${CONTENT}, retry."dueAt", retry.token, failures + 1
+       FROM sent JOIN json_to_recordset($2) AS retry (id bigint, token text, "dueAt" timestamptz) USING (id))
+     SELECT id FROM outbox WHERE id = ANY ($1) EXCEPT SELECT id FROM sent`,
     [
       receipts.map(({ id }) => id),
       JSON.stringify(receipts.flatMap(({ retries }) => retries)),
     ]
   );
+  return held.map(({ id }) => id);
+}
 
-  const dead = receipts.flatMap(({ deadTokens }) => deadTokens);
+async function dropDeadTokens(
+  { db }: Context,
+  dead: Receipt['deadTokens']
+): Promise<void> {
   if (dead.length === 0) return;
   // A token that was registered again after the push left is alive.
   await db.query(

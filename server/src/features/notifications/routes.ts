@@ -14,7 +14,11 @@ export const notifications: Feature = {
     setNoticeSwitches,
   },
   jobs: [
-    { name: OUTBOX_JOB, everyMs: 500, run: (ctx) => senderOf(ctx).startDue() },
-    { name: 'receipts', everyMs: 60_000, run: (ctx) => senderOf(ctx).finish() },
+    {
+      name: OUTBOX_JOB,
+      everyMs: 500,
+      run: (ctx, stopping) => senderOf(ctx).startDue(stopping),
+      finish: (ctx) => senderOf(ctx).finish(),
+    },
   ],
 };

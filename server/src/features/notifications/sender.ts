@@ -1,4 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import pLimit from 'p-limit';
 
 import type { Context } from '../../context';
 import { claimDue } from './claim';
@@ -14,7 +15,7 @@ const GATHER_MS = 25;
 
 interface Sender {
   /** Starts all that is due, and doesn't wait for slow phones. */
-  startDue(): Promise<void>;
+  startDue(stopping: AbortSignal): Promise<void>;
   /** Resolves once all that was started is sent and recorded. */
   finish(): Promise<void>;
 }
@@ -23,15 +24,19 @@ function createSender(ctx: Context): Sender {
   const underWay = new Set<Promise<void>>();
   // Receipts outlast a failed write, so a lost connection repeats no push.
   const unrecorded = new Set<Receipt>();
+  const inTurn = pLimit(1);
 
   async function record(): Promise<void> {
     const receipts = [...unrecorded];
-    if (receipts.length > 0) await recordReceipts(ctx, receipts);
-    for (const receipt of receipts) unrecorded.delete(receipt);
+    if (receipts.length === 0) return;
+    const held = await recordReceipts(ctx, receipts);
+    for (const receipt of receipts) {
+      if (!held.includes(receipt.id)) unrecorded.delete(receipt);
+    }
   }
 
   async function startBatch(): Promise<Promise<void>[]> {
-    await record();
+    await inTurn(record);
     return (await claimDue(ctx, BATCH)).map((claim) => {
       const delivery = deliver(ctx, claim).then((receipt) => {
         underWay.delete(delivery);
@@ -44,9 +49,9 @@ function createSender(ctx: Context): Sender {
   }
 
   return {
-    async startDue() {
+    async startDue(stopping) {
       let batch = await startBatch();
-      while (batch.length === BATCH) {
+      while (batch.length === BATCH && !stopping.aborted) {
         await Promise.race([Promise.all(batch), pause(PATIENCE_MS)]);
         batch = await startBatch();
       }
@@ -54,7 +59,7 @@ function createSender(ctx: Context): Sender {
     },
     async finish() {
       await Promise.all(underWay);
-      await record();
+      await inTurn(record);
     },
   };
 }
