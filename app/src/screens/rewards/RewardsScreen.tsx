@@ -1,7 +1,49 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Screen, TopBar } from '../../components/layout';
+import { AppText, Column, PagedList } from '../../components/ui';
+import { useMe } from '../../store/me';
+import { usePointHistory } from '../../store/rewards';
+import { spacing } from '../../theme';
+import { BadgeShelf } from './Rewards/BadgeShelf';
+import { BalancePanel } from './Rewards/BalancePanel';
+import { PointRow } from './Rewards/PointRow';
+import { WaysToEarn } from './Rewards/WaysToEarn';
 
 export function RewardsScreen(): ReactElement {
-  return <Screen header={<TopBar title="Rewards" />}>{null}</Screen>;
+  const { points } = useMe();
+  const history = usePointHistory();
+  const lastId = history.data?.at(-1)?.id;
+
+  return (
+    <Screen header={<TopBar title="Rewards" />} scroll={false}>
+      <PagedList
+        query={history}
+        keyOf={(entry) => entry.id}
+        extraData={lastId}
+        header={
+          <Column gap="md" style={styles.header}>
+            <BalancePanel points={points} />
+            <BadgeShelf points={points} />
+            <AppText role="heading" variant="strong">
+              {history.data?.length === 0 ? 'How to earn points' : 'History'}
+            </AppText>
+          </Column>
+        }
+        renderItem={(entry, previous) => (
+          <PointRow
+            entry={entry}
+            first={!previous}
+            last={entry.id === lastId}
+          />
+        )}
+        empty={<WaysToEarn />}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+});
