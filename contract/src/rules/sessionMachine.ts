@@ -85,7 +85,7 @@ export function transition<Facts extends Tracked>(
   const standing = standingOf(session, step.byId, now);
   if (isRepeatedStep(session, step)) return stored;
   if (!OPTIONS[standing].open.includes(step.type))
-    throw new Refusal('invalid_state', whyClosed(session, standing, step));
+    throw new Refusal('invalid_state', whyClosed(stored, standing, step));
 
   const changes = changesOf(session, step, now);
   return changes ? { ...session, ...changes } : stored;
@@ -110,14 +110,16 @@ export function isRepeatedStep(session: Tracked, step: SessionStep): boolean {
 }
 
 function whyClosed(
-  { status }: SessionFacts,
+  { status, pendingMove }: SessionFacts,
   standing: Standing,
   step: SessionStep
 ): string {
+  if (step.type === 'done' && standing === 'completed')
+    return `The ${LIMITS.doneHours} hours to mark this session Done have passed.`;
   if (step.type === 'done' && status === 'confirmed')
     return 'You can mark a session Done once it has ended.';
-  if (step.type === 'done' && status === 'completed')
-    return `The ${LIMITS.doneHours} hours to mark this session Done have passed.`;
+  if (pendingMove && standing === 'confirmed')
+    return 'The suggested time has passed, so the agreed one stands.';
   return OPTIONS[standing].otherwise;
 }
 

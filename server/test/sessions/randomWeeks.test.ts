@@ -1,0 +1,258 @@
+// Two people do random things as the clock jumps. What they should have been sent
+// and awarded is worked out here afresh, from the sessions that the API shows them.
+import { randomUUID } from 'node:crypto';
+import {
+  isRefusal,
+  isUpcoming,
+  openActions,
+  REMINDER_OFFSETS,
+  type Session,
+} from '@repfellow/contract';
+import { getISOWeek, parseISO } from 'date-fns';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { CITIES, type Member } from '../../../dev/src/driver/fixtures';
+import { PointEventRow } from '../../src/db/entities';
+import { allSessions, planners } from '../support/planning';
+import { START, testWorld } from '../support/world';
+
+const world = await testWorld();
+const MINUTE = 60_000;
+const QUARTER = 15 * MINUTE;
+
+const WEIGHTS = {
+  jump: 2,
+  tick: 10,
+  propose: 5,
+  confirm: 7,
+  done: 7,
+  move: 3,
+  remind: 3,
+  decline: 1,
+  cancel: 1,
+};
+const deed = fc.record({
+  kind: fc.oneof(
+    ...Object.entries(WEIGHTS).map(([kind, weight]) => ({
+      arbitrary: fc.constant(kind as keyof typeof WEIGHTS),
+      weight,
+    }))
+  ),
+  byAna: fc.boolean(),
+  pick: fc.nat(),
+  /** Aims at any session, not only one that has the button. */
+  blind: fc.constantFrom(false, false, false, false, true),
+  quarters: fc.constantFrom(1, 2, 3, 4, 5, 6, 8, 12, 20, 100, 200, 640),
+  weeks: fc.constantFrom(null, null, null, 3),
+  minutes: fc.constantFrom(...REMINDER_OFFSETS),
+  insist: fc.boolean(),
+});
+type Deed = typeof deed extends fc.Arbitrary<infer Drawn> ? Drawn : never;
+
+function perform(
+  { api, id: myId }: Member,
+  chatId: string,
+  sessions: Session[],
+  deed: Deed,
+  now: number
+) {
+  const { kind, weeks, minutes, insist } = deed;
+  const startAt = new Date(
+    (Math.floor(now / QUARTER) + deed.quarters) * QUARTER
+  ).toISOString();
+  if (kind === 'jump' || kind === 'tick') return;
+  if (kind === 'propose')
+    return api.proposeSession({
+      id: randomUUID(),
+      chatId,
+      startAt,
+      weeks,
+      durationMin: 30,
+      workoutType: 'Run',
+      allowClash: insist,
+    });
+
+  const targets = sessions.filter(
+    (session) =>
+      deed.blind ||
+      (kind === 'remind'
+        ? isUpcoming(session, new Date(now))
+        : openActions(session, myId, new Date(now)).includes(kind))
+  );
+  const target = targets[deed.pick % targets.length];
+  const call = {
+    confirm: api.confirmSession,
+    decline: api.declineSession,
+    move: api.moveSession,
+    cancel: api.cancelSession,
+    done: api.markDone,
+    remind: api.setReminder,
+  }[kind];
+  return (
+    target &&
+    call({ ...target, startAt, minutes, allowClash: insist, andLater: insist })
+  );
+}
+
+/** A tick stops just after the next end or possible reminder, of abandoned times too. */
+function quartersToWait(
+  { kind, quarters }: Deed,
+  starts: Set<string>,
+  now: number
+) {
+  if (kind !== 'tick') return kind === 'jump' ? quarters : 0;
+
+  const waits = [...starts]
+    .flatMap((start) =>
+      [1440, 60, 15, -30].map(
+        (minutes) => Date.parse(start) - minutes * MINUTE - now
+      )
+    )
+    .filter((wait) => wait > 0);
+  return waits.length > 0 ? Math.ceil(Math.min(...waits) / QUARTER) : 0;
+}
+
+/** Follows one member's sessions, and gives the reminders due so far as "id start". */
+function reminderLedger(memberId: string) {
+  const owed = new Map<
+    string,
+    { startAt: string; chosen?: number; dueAt?: number }
+  >();
+  const due: string[] = [];
+
+  return (sessions: Session[], now: number) => {
+    for (const { id, status, startAt, reminderMin } of sessions) {
+      if (status !== 'confirmed') continue;
+
+      const chosen = reminderMin[memberId]!;
+      const known = owed.get(id);
+      if (
+        known?.startAt !== startAt ||
+        (known.dueAt && known.chosen !== chosen)
+      ) {
+        const moments = [1440, 60, 15]
+          .filter((minutes) => minutes <= chosen)
+          .map((minutes) => Date.parse(startAt) - minutes * MINUTE);
+        owed.set(id, {
+          startAt,
+          chosen,
+          dueAt: moments.find((moment) => moment > now),
+        });
+      } else if (known.dueAt && known.dueAt <= now) {
+        if (now < Date.parse(startAt)) due.push(`${id} ${startAt}`);
+        owed.set(id, { startAt });
+      }
+    }
+    return due.toSorted();
+  };
+}
+
+function pointsOwed(memberId: string, timeZone: string, sessions: Session[]) {
+  const days = sessions
+    .filter(
+      ({ status, doneBy }) =>
+        status === 'completed' && doneBy.includes(memberId)
+    )
+    .map(({ startAt }) =>
+      new Date(startAt).toLocaleDateString('sv', { timeZone })
+    );
+  const tally = <Key>(keys: Key[]) =>
+    [...new Set(keys)].map(
+      (key) => keys.filter((other) => other === key).length
+    );
+
+  const paid = tally(days).reduce((sum, count) => sum + Math.min(count, 2), 0);
+  const fullWeeks = tally(days.map((day) => getISOWeek(parseISO(day)))).filter(
+    (count) => count >= 3
+  );
+  return paid * 10 + fullWeeks.length * 20;
+}
+
+test(
+  'no reminder is stale, missing or doubled, and points equal their history',
+  { timeout: 600_000 },
+  async () => {
+    const totals = { reminders: 0, points: 0 };
+
+    const staysRight = fc.asyncProperty(
+      fc.array(deed, { minLength: 80, maxLength: 80 }),
+      async (deeds) => {
+        // Starts fall on quarter hours and the clock stays between them, so that it
+        // can run on during a step without passing anything.
+        let now = Date.parse(START) + MINUTE;
+        await world.setClock(new Date(now));
+        const { ana, ben, chatId, pushes } = await planners(
+          world,
+          {},
+          { cityId: CITIES.sydney }
+        );
+        const people = [
+          {
+            ...ana,
+            timeZone: 'Europe/London',
+            remindersDue: reminderLedger(ana.id),
+          },
+          {
+            ...ben,
+            timeZone: 'Australia/Sydney',
+            remindersDue: reminderLedger(ben.id),
+          },
+        ];
+        const startsSeen = new Set<string>();
+        let sessions: Session[] = [];
+
+        for (const deed of deeds) {
+          now += 5000 + quartersToWait(deed, startsSeen, now) * QUARTER;
+          await world.setClock(new Date(now));
+          await perform(
+            deed.byAna ? ana : ben,
+            chatId,
+            sessions,
+            deed,
+            now
+          )?.catch((error) => {
+            if (!isRefusal(error)) throw error;
+          });
+          sessions = [
+            ...(await allSessions(ana, 'upcoming')),
+            ...(await allSessions(ana, 'past')),
+          ];
+          for (const { startAt } of sessions) startsSeen.add(startAt);
+
+          for (const person of people) {
+            const sent = await pushes(person, 'reminder');
+            expect(
+              sent
+                .map(
+                  ({ data, expiresAt }) =>
+                    `${data.sessionId} ${expiresAt.toISOString()}`
+                )
+                .sort()
+            ).toEqual(person.remindersDue(sessions, now));
+
+            const { points } = await person.api.getMe();
+            expect(points).toBe(
+              pointsOwed(person.id, person.timeZone, sessions)
+            );
+            expect(
+              (await world.ctx.db.sum(PointEventRow, 'points', {
+                userId: person.id,
+              })) ?? 0
+            ).toBe(points);
+          }
+        }
+        totals.reminders += (await pushes(ana, 'reminder')).length;
+        totals.points += (await ana.api.getMe()).points;
+      }
+    );
+
+    await fc.assert(staysRight, {
+      numRuns: Number(process.env.RUNS ?? 6),
+      endOnFailure: true,
+    });
+    if (process.env.SHOW) console.log(totals);
+    expect(totals.reminders).toBeGreaterThan(0);
+    expect(totals.points).toBeGreaterThan(0);
+  }
+);
