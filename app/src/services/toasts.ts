@@ -5,7 +5,7 @@ import { Toast } from 'toastify-react-native';
 import { describeFailure } from '../utils/failures';
 
 export interface ToastContent {
-  tone: 'problem' | 'done' | 'notice';
+  tone: 'problem' | 'done';
   title?: string;
   text: string;
   action?: { label: string; onPress: () => void };

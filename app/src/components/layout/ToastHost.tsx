@@ -1,31 +1,34 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager from 'toastify-react-native';
+import { create } from 'zustand';
 
 import { hideToast, type ToastContent } from '../../services/toasts';
+import { useFrontBanner } from '../../store/banners';
 import { colors, radius, spacing } from '../../theme';
+import { NoticeBanner } from '../notices/NoticeBanner';
 import { AppText, Column, Icon, PillButton, RoundButton, Row } from '../ui';
 
 const LOOKS = {
   problem: { name: 'alert-circle', color: 'error' },
   done: { name: 'checkmark-circle', color: 'good' },
-  notice: { name: 'notifications', color: 'accent' },
 } as const;
 
+const useToastShowing = create(() => false);
+
 function ToastCard({ tone, title, text, action }: ToastContent): ReactElement {
+  useLayoutEffect(() => {
+    useToastShowing.setState(true);
+    return () => useToastShowing.setState(false);
+  }, []);
+
   return (
-    <Row role="alert" style={styles.card}>
+    <Row role="alert" style={[styles.card, styles.toast]}>
       <Icon {...LOOKS[tone]} />
       <Column grow>
-        {!!title && (
-          <AppText variant="strong" numberOfLines={1}>
-            {title}
-          </AppText>
-        )}
-        <AppText variant="small" numberOfLines={title ? 2 : undefined}>
-          {text}
-        </AppText>
+        {!!title && <AppText variant="strong">{title}</AppText>}
+        <AppText variant="small">{text}</AppText>
       </Column>
       {action && (
         <PillButton
@@ -46,29 +49,40 @@ const RENDERERS = {
   default: ({ props }: { props: ToastContent }) => <ToastCard {...props} />,
 };
 
+/** The top of the screen holds a toast or a notice's banner. The banner waits for the toast. */
 export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
-  // As a modal, a toast would block taps on the rest of the screen.
+  const top = useSafeAreaInsets().top + spacing.sm;
+  const banner = useFrontBanner();
+  const toastShowing = useToastShowing();
+
   return (
-    <ToastManager
-      useModal={false}
-      showProgressBar={false}
-      topOffset={top + spacing.sm}
-      config={RENDERERS}
-    />
+    <>
+      {banner && !toastShowing && (
+        <View style={[styles.card, styles.banner, { top }]}>
+          <NoticeBanner {...banner} />
+        </View>
+      )}
+      {/* As a modal, a toast would block taps on the rest of the screen. */}
+      <ToastManager
+        useModal={false}
+        showProgressBar={false}
+        topOffset={top}
+        config={RENDERERS}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    alignSelf: 'stretch',
     marginHorizontal: spacing.sm,
     padding: spacing.sm,
-    paddingLeft: spacing.md,
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
     boxShadow: `0 8px 24px ${colors.scrim}`,
   },
+  toast: { alignSelf: 'stretch', paddingLeft: spacing.md },
+  banner: { position: 'absolute', left: 0, right: 0 },
 });

@@ -64,12 +64,7 @@ function onReceive(handler: PushHandler): () => void {
     tapped: boolean
   ): void {
     const { title, body, data } = request.content;
-    // A tap on a push that Android drew itself comes without its text.
-    const notice = Notice.safeParse({
-      ...data,
-      title: title ?? '',
-      body: body ?? '',
-    });
+    const notice = Notice.safeParse({ ...data, title, body });
     if (notice.success) handler(notice.data, { tapped });
   }
 
