@@ -16,3 +16,15 @@ export async function pushesOf(world: World, page: Page) {
     .toBe(true);
   return () => world.pushes.sentTo(token);
 }
+
+/** Makes the page a phone whose owner said no to notifications. */
+export async function refusePushes(page: Page) {
+  await page.addInitScript(() =>
+    sessionStorage.setItem('pushPermission', 'denied')
+  );
+  await page.reload();
+}
+
+export function noticeBanner(page: Page) {
+  return page.getByRole('status', { name: 'Notification' });
+}

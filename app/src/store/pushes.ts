@@ -20,12 +20,17 @@ export const usePushState = create<PushState>(() => ({
 
 const question = accountStore('pushQuestion', { asked: false });
 
-export async function askForPushes(): Promise<void> {
+/** From then on the app asks only when the member taps for it. */
+export function notePushesOffered(): void {
   question.setState({ asked: true });
+}
+
+export async function askForPushes(): Promise<void> {
+  notePushesOffered();
   usePushState.setState({ permission: await services().push.askPermission() });
 }
 
-/** For a member who got past onboarding without the question, as on a new phone. */
+/** A member who signs in on a new phone has no onboarding to ask them. */
 export async function askForPushesOnce(): Promise<void> {
   if (!question.getState().asked) await askForPushes();
 }

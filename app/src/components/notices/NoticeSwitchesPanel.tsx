@@ -2,20 +2,16 @@ import type { ReactElement } from 'react';
 
 import { useAttempt } from '../../hooks/useAttempt';
 import { setNoticeSwitch, useNoticeSwitches } from '../../store/noticeSwitches';
-import { usePushState } from '../../store/pushes';
 import { Column, Loadable, Panel, SwitchRow } from '../ui';
 import { NOTICE_KINDS, type NoticeKind } from './noticeKinds';
 import { NotificationsAsk } from './NotificationsAsk';
 
 export function NoticeSwitchesPanel(): ReactElement {
   const query = useNoticeSwitches();
-  const pushesArrive = usePushState(
-    ({ permission, tokenMissing }) => permission === 'granted' && !tokenMissing
-  );
 
   return (
     <Column gap="sm">
-      {!pushesArrive && <NotificationsAsk />}
+      <NotificationsAsk aside />
       <Panel rows>
         <Loadable query={query}>
           {(switches) =>

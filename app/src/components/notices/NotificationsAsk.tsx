@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { useAttempt } from '../../hooks/useAttempt';
 import {
   askForPushes,
+  notePushesOffered,
   openPushSettings,
   usePushState,
 } from '../../store/pushes';
@@ -17,11 +18,6 @@ const STANDINGS = {
     title: 'Never miss a session',
     text: 'Get a reminder before you train, and hear at once when a buddy writes or a plan changes.',
   },
-  granted: {
-    icon: { name: 'checkmark-circle', color: 'good' },
-    title: 'Notifications are on',
-    text: 'Choose which ones you get in Settings.',
-  },
   denied: {
     icon: { name: 'notifications-off-outline', color: 'waiting' },
     title: 'Notifications are off on this phone',
@@ -34,15 +30,22 @@ const STANDINGS = {
   },
 } as const;
 
-/** Says why notifications help, asks for them, and then shows how they stand. */
-export function NotificationsAsk(): ReactElement | null {
+interface Props {
+  /** On a screen whose main action is another. */
+  aside?: boolean;
+}
+
+/** Says why notifications help and asks for them, or says why none arrive. It is gone once they do. */
+export function NotificationsAsk({ aside }: Props): ReactElement | null {
   const { permission, tokenMissing } = usePushState();
   const refused = permission === 'denied';
   const turnOn = useAttempt(refused ? openPushSettings : askForPushes);
-  if (!permission) return null;
+  useEffect(notePushesOffered, []);
 
-  const { icon, title, text } =
-    STANDINGS[tokenMissing ? 'tokenMissing' : permission];
+  const standing = tokenMissing ? 'tokenMissing' : permission;
+  if (!standing || standing === 'granted') return null;
+
+  const { icon, title, text } = STANDINGS[standing];
   return (
     <Panel>
       <Row>
@@ -52,9 +55,9 @@ export function NotificationsAsk(): ReactElement | null {
       <AppText variant="small" color="muted">
         {text}
       </AppText>
-      {permission !== 'granted' && (
+      {!tokenMissing && (
         <PillButton
-          kind="plain"
+          kind={refused || aside ? 'plain' : 'main'}
           label={refused ? 'Open phone settings' : 'Turn on notifications'}
           busy={turnOn.busy}
           onPress={turnOn.run}

@@ -14,11 +14,6 @@ import {
   retryAfterMs,
 } from './gateway';
 
-export const APNS_ORIGINS = {
-  production: 'https://api.push.apple.com',
-  sandbox: 'https://api.sandbox.push.apple.com',
-} as const;
-
 export interface ApnsSettings {
   /** The text of the .p8 file. */
   privateKey: string;

@@ -13,8 +13,6 @@ import {
 } from './gateway';
 import { fetchAccessToken, ServiceAccount } from './googleAccount';
 
-export const FCM_ORIGIN = 'https://fcm.googleapis.com';
-
 export interface FcmSettings {
   /** The text of the service account's JSON key file. */
   serviceAccount: string;
