@@ -17,6 +17,13 @@ import type { Search, Standing } from './search';
 
 export type RankedRow = CardRow & Standing;
 
+const ACTIVE_AT = "date_part('epoch', u.last_active_at)";
+
+const CARD_COLUMNS = `u.id, u.display_name AS "displayName", u.birth_year AS "birthYear",
+  u.main_photo_id AS "mainPhotoId", u.ready_today_until AS "readyTodayUntil",
+  u.metro_id AS "metroId", u.gym_id AS "gymId", u.level_rank AS "levelRank",
+  u.goal_mask AS "goalMask", u.style_mask AS "styleMask", u.slot_mask AS "slotMask"`;
+
 /** The best of one pool whom the viewer may meet, with all that their cards show. */
 export function bestOf(
   ctx: Context,
@@ -29,24 +36,23 @@ export function bestOf(
   const now = bind(search.now, 'timestamptz');
   const { viewer, after } = search;
 
+  const ready = `coalesce(u.ready_today_until >= ${now}, false)`;
+  const audience = {
+    gender: bind(viewer.gender, 'text'),
+    findableBy: bind(viewer.findableBy, 'text'),
+  };
+
+  // OFFSET 0 keeps the subquery apart, so that each score is worked out once.
   const text = `
-    SELECT * FROM (
-      SELECT ${scoreSql(viewer, bind)} AS score,
-        coalesce(u.ready_today_until >= ${now}, false) AS ready,
-        date_part('epoch', u.last_active_at) AS "activeAt",
-        u.id, u.display_name AS "displayName", u.birth_year AS "birthYear",
-        u.main_photo_id AS "mainPhotoId", u.ready_today_until AS "readyTodayUntil",
-        u.metro_id AS "metroId", u.gym_id AS "gymId", u.level_rank AS "levelRank",
-        u.goal_mask AS "goalMask", u.style_mask AS "styleMask", u.slot_mask AS "slotMask"
-      FROM ${pool(bind)}
-        AND ${filtersSql(search, bind)}
-        AND ${listedSql('u')}
-        AND ${findableSql('u', { gender: bind(viewer.gender, 'text'), findableBy: bind(viewer.findableBy, 'text') })}
-        AND u.id NOT IN (${excludedIdsSql(bind(viewer.id, 'uuid'), now)})
-    ) scored
-    WHERE score >= ${bind(leastScore, 'int')}
-      AND (ready OR NOT ${bind(!!search.filters.readyToday, 'bool')})
-      AND ${after ? afterSql(after, bind) : 'true'}
+    SELECT u.score, ${ready} AS ready, ${ACTIVE_AT} AS "activeAt", ${CARD_COLUMNS}
+    FROM (SELECT u.*, ${scoreSql(viewer, bind)} AS score FROM ${pool(bind)} OFFSET 0) u
+    WHERE u.score >= ${bind(leastScore, 'int')}
+      AND ${after ? afterSql(after, ready, bind) : 'true'}
+      AND (${bind(!search.filters.readyToday, 'bool')} OR ${ready})
+      AND ${filtersSql(search, bind)}
+      AND ${listedSql('u')}
+      AND ${findableSql('u', audience)}
+      AND u.id NOT IN (${excludedIdsSql(bind(viewer.id, 'uuid'), now)})
     ORDER BY score DESC, ready DESC, "activeAt" DESC, id
     LIMIT ${search.limit}`;
   return queryPrepared(ctx.db, text, values);
@@ -90,10 +96,7 @@ function excludedIdsSql(me: string, now: string): string {
 }
 
 /** The ids change sides, because they alone are in rising order. */
-function afterSql(
-  { score, ready, activeAt, id }: Standing,
-  bind: Bind
-): string {
-  return `(score, ready, "activeAt", ${bind(id, 'uuid')})
-    < (${bind(score, 'int')}, ${bind(ready, 'bool')}, ${bind(activeAt, 'float8')}, id)`;
+function afterSql(after: Standing, ready: string, bind: Bind): string {
+  return `(u.score, ${ready}, ${ACTIVE_AT}, ${bind(after.id, 'uuid')})
+    < (${bind(after.score, 'int')}, ${bind(after.ready, 'bool')}, ${bind(after.activeAt, 'float8')}, u.id)`;
 }

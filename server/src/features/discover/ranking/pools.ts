@@ -1,13 +1,11 @@
 // Each pool is worded so that its index is the best plan whatever the values
 // and the statistics, since a prepared statement soon stops looking at values.
-import type { Context } from '../../../context';
-import { queryPrepared } from '../../../db/prepared';
 import { cityKeySql, KIND_KEY_SQL } from './kinds';
 
 /** Turns a value into a parameter of this PostgreSQL type. */
 export type Bind = (value: unknown, type: string) => string;
 
-/** Members that one index finds: SQL for after FROM, which ends in a condition on `users u`. */
+/** Members that one index finds: SQL for after FROM, which calls them `u`. */
 export type Pool = (bind: Bind) => string;
 
 export function atGym(gymId: string, metroIds: number[]): Pool {
@@ -24,27 +22,11 @@ export function everyoneIn(metroIds: number[]): Pool {
   return (bind) => `unnest(${bind(metroIds, 'int[]')}) metro, LATERAL (
       SELECT * FROM users u
       WHERE ${KIND_KEY_SQL} >= ${cityKeySql('metro')} AND ${KIND_KEY_SQL} < ${cityKeySql('metro + 1')}
-      OFFSET 0) u
-    WHERE true`;
+      OFFSET 0) u`;
 }
 
 export function ofKinds(kinds: number[], metroIds: number[]): Pool {
   return (bind) => `users u WHERE ${KIND_KEY_SQL} = ANY(ARRAY(
     SELECT ${cityKeySql('metro')} | unnest(${bind(`{${kinds}}`, 'int[]')})
     FROM unnest(${bind(metroIds, 'int[]')}) metro))`;
-}
-
-/** Those of these cities that have more than `members`. It counts no further. */
-export async function citiesLargerThan(
-  ctx: Context,
-  members: number,
-  metroIds: number[]
-): Promise<number[]> {
-  const rows = await queryPrepared<{ metro: number }>(
-    ctx.db,
-    `SELECT metro FROM unnest($1::int[]) metro, LATERAL (
-       SELECT FROM users WHERE metro_id = metro ORDER BY ready_today_until OFFSET ${members} LIMIT 1) beyond`,
-    [metroIds]
-  );
-  return rows.map((row) => row.metro);
 }

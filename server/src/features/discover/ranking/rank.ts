@@ -2,20 +2,16 @@ import { sharedPoints } from '@repfellow/contract';
 
 import type { Context } from '../../../context';
 import { bestOf, type RankedRow } from './bestOf';
+import { citiesLargerThan } from './citySizes';
 import { type Tier, tiersFor } from './kinds';
-import {
-  atGym,
-  citiesLargerThan,
-  everyoneIn,
-  ofKinds,
-  type Pool,
-  readyIn,
-} from './pools';
+import { atGym, everyoneIn, ofKinds, type Pool, readyIn } from './pools';
 import { byStanding, type Search } from './search';
 
 /** Up to this many members, scoring them all is quicker than looking up kinds. */
 const SMALL_CITY = 2000;
 const FIRST_ROUND_KINDS = 50;
+/** A page still short at a round this large will need most of the city. */
+const GIVE_UP_KINDS = 3000;
 
 /**
  * The exact best of the cities, found by scoring only those who could be among
@@ -56,6 +52,8 @@ export async function rank(
   let wanted = FIRST_ROUND_KINDS;
   while (large.length > 0 && tiers.length > 0) {
     const kinds = takeKinds(tiers, wanted);
+    if (best.length < limit && kinds.length > GIVE_UP_KINDS)
+      return consider(everyoneIn(large));
     await consider(ofKinds(kinds, large));
     tiers = tiers.filter(canReachPage);
     wanted = kinds.length * 2;
