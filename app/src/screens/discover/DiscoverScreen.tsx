@@ -31,7 +31,7 @@ export function DiscoverScreen(): ReactElement {
           action={
             <>
               <RoundButton
-                icon="person-add-outline"
+                icon="share-social-outline"
                 label="Invite"
                 onPress={() => navigation.navigate('Invite')}
               />

@@ -1,30 +1,37 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isRefusal } from '@repfellow/contract';
-import { LinearGradient } from 'expo-linear-gradient';
 
 import { Screen, TopBar } from '../../components/layout';
 import { GymCard } from '../../components/places/GymCard';
 import { SlotGrid } from '../../components/profile/SlotGrid';
-import { Column, Loadable, RoundButton } from '../../components/ui';
-import { useSafetyMenu } from '../../hooks/useSafetyMenu';
-import type { MemberScreenProps } from '../../navigation/routes';
+import { Column, Loadable } from '../../components/ui';
+import type { MemberRoutes, MemberScreenProps } from '../../navigation/routes';
 import { useMemberProfile } from '../../store/discover';
-import { showMenu } from '../../store/prompts';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Introduction } from './MemberProfile/Introduction';
 import { MatchPanel } from './MemberProfile/MatchPanel';
 import { PhotoPager } from './MemberProfile/PhotoPager';
+import { ProfileBar } from './MemberProfile/ProfileBar';
 import { RelationshipAction } from './MemberProfile/RelationshipAction';
 import { TrainingPanel } from './MemberProfile/TrainingPanel';
+
+const MOST_OF_PHOTO = 200;
 
 export function MemberProfileScreen({
   route,
 }: MemberScreenProps<'MemberProfile'>): ReactElement {
-  const { userId, inviteCode } = route.params;
-  const { top, bottom } = useSafeAreaInsets();
-  const safetyEntries = useSafetyMenu(inviteCode);
+  // An invite link can put another member on the open screen.
+  return <Profile key={route.params.userId} {...route.params} />;
+}
+
+function Profile({
+  userId,
+  inviteCode,
+}: MemberRoutes['MemberProfile']): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const [pastPhoto, setPastPhoto] = useState(false);
   const query = useMemberProfile(userId, inviteCode);
   const member = query.data;
 
@@ -40,35 +47,22 @@ export function MemberProfileScreen({
   const shared = isMe ? undefined : member.shared;
   return (
     <Screen
-      key={userId}
       bleed
       scroll={false}
+      header={
+        <ProfileBar member={member} inviteCode={inviteCode} solid={pastPhoto} />
+      }
       footer={
         !isMe && <RelationshipAction member={member} inviteCode={inviteCode} />
       }
-      header={
-        <View style={[styles.overPhoto, { paddingTop: top + spacing.sm }]}>
-          <LinearGradient
-            colors={[colors.scrim, 'transparent']}
-            style={[styles.behindStatusBar, { height: top * 1.5 }]}
-          />
-          <TopBar
-            action={
-              !isMe && (
-                <RoundButton
-                  icon="ellipsis-horizontal"
-                  label="More options"
-                  onPress={() =>
-                    showMenu(member.displayName, safetyEntries(member))
-                  }
-                />
-              )
-            }
-          />
-        </View>
-      }
     >
-      <ScrollView contentContainerStyle={isMe && { paddingBottom: bottom }}>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setPastPhoto(nativeEvent.contentOffset.y > MOST_OF_PHOTO)
+        }
+        contentContainerStyle={isMe && { paddingBottom: bottom }}
+      >
         <PhotoPager name={member.displayName} photos={member.photos} />
         <Column gap="md" style={styles.body}>
           <Introduction member={member} />
@@ -83,7 +77,5 @@ export function MemberProfileScreen({
 }
 
 const styles = StyleSheet.create({
-  overPhoto: { position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0 },
-  behindStatusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
   body: { padding: spacing.md },
 });

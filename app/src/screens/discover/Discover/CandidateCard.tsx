@@ -16,6 +16,10 @@ import {
 import { colors, radius, spacing } from '../../../theme';
 import { LEVEL_NAMES } from '../../../utils/words';
 import { describeSharedTimes, nameTraining } from '../matchWords';
+import { NameLine } from '../NameLine';
+
+/** A tall photo is cropped here, and its face is most often above the middle. */
+const FACE_POSITION = { top: '25%', left: '50%' };
 
 interface Props {
   member: Candidate;
@@ -46,12 +50,9 @@ export const CandidateCard = memo(function CandidateCard({
           style={styles.photo}
         />
         <Column gap="sm" style={styles.about}>
-          <Row>
-            <AppText variant="heading" grow>
-              {displayName}, {member.age}
-            </AppText>
+          <NameLine member={member}>
             <InfoPill label={LEVEL_NAMES[member.level]} />
-          </Row>
+          </NameLine>
           {(shared.gym || inCommon.length > 0) && (
             <Row gap="xs" wrap>
               {shared.gym && (
@@ -89,9 +90,6 @@ export const CandidateCard = memo(function CandidateCard({
     </View>
   );
 });
-
-/** A tall photo is cropped here, and its face is most often above the middle. */
-const FACE_POSITION = { top: '25%', left: '50%' };
 
 const styles = StyleSheet.create({
   card: {

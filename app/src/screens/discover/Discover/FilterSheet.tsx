@@ -85,7 +85,7 @@ export function FilterSheet({ city, myGym, onClose }: Props): ReactElement {
           <SwitchRow
             icon="time-outline"
             title="Shares a time"
-            detail="Free when you are, at least once a week"
+            detail="Trains when you do"
             value={draft.sharesTime}
             onChange={(sharesTime) => change({ sharesTime })}
           />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { MemberProfile } from '@repfellow/contract';
 
 import { ReadyChip } from '../../../components/people/ReadyChip';
-import { AppText, Column, Row } from '../../../components/ui';
+import { AppText, Column } from '../../../components/ui';
 import { counted, LEVEL_NAMES } from '../../../utils/words';
+import { NameLine } from '../NameLine';
 
 const ACTIVITY_WORDS = {
   today: 'Active today',
@@ -30,12 +30,9 @@ export function Introduction({
   return (
     <Column gap="sm">
       <Column gap="xs">
-        <Row wrap style={styles.name}>
-          <AppText role="heading" variant="title">
-            {member.displayName}, {member.age}
-          </AppText>
+        <NameLine member={member} large>
           <ReadyChip until={member.readyTodayUntil} />
-        </Row>
+        </NameLine>
         <AppText variant="small" color="muted">
           {facts.filter(Boolean).join(' · ')}
         </AppText>
@@ -44,7 +41,3 @@ export function Introduction({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  name: { justifyContent: 'space-between' },
-});
