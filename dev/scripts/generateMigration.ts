@@ -30,18 +30,15 @@ async function pendingChanges(): Promise<{
   upQueries: Statement[];
   downQueries: Statement[];
 }> {
-  const name = `repfellow_scratch_${randomBytes(6).toString('hex')}`;
-  return withClient(withDatabaseName('postgres'), async (admin) => {
-    await admin.query(`CREATE DATABASE ${name}`);
-    const dataSource = await connectDatabase(withDatabaseName(name));
-    try {
-      await dataSource.runMigrations();
-      return await dataSource.driver.createSchemaBuilder().log();
-    } finally {
-      await dataSource.destroy();
-      await admin.query(`DROP DATABASE ${name}`);
-    }
-  });
+  const database = await createEmptyDatabase();
+  const dataSource = await connectDatabase(database.url);
+  try {
+    await dataSource.runMigrations();
+    return await dataSource.driver.createSchemaBuilder().log();
+  } finally {
+    await dataSource.destroy();
+    await database.drop();
+  }
 }
 
 const { upQueries, downQueries } = await pendingChanges();

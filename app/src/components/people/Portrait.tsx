@@ -13,11 +13,12 @@ interface Props {
 export function Portrait({ person, size = 52 }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
-      {person.avatarUrl ? (
-        <ServerImage path={person.avatarUrl} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Icon name="person" size={size / 2} color="muted" />
-      )}
+      {/* Shows through until the photo loads, and when it can't. */}
+      <Icon name="person" size={size / 2} color="muted" />
+      <ServerImage
+        path={person.avatarUrl}
+        style={[StyleSheet.absoluteFill, styles.photo]}
+      />
     </View>
   );
 }
@@ -30,4 +31,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.raised,
   },
+  photo: { backgroundColor: 'transparent' },
 });
