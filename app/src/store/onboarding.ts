@@ -10,12 +10,14 @@ interface Progress {
   stage: Stage | null;
   draft: ProfileDraft | null;
   reachedPhotos: boolean;
+  pushesPutOff: boolean;
 }
 
 const NOT_STARTED: Progress = {
   stage: null,
   draft: null,
   reachedPhotos: false,
+  pushesPutOff: false,
 };
 const useProgress = accountStore('onboarding', NOT_STARTED);
 
@@ -45,6 +47,14 @@ export function keepOnboardingDraft(draft: ProfileDraft): void {
 
 export function holdOnboardingOpen(): void {
   useProgress.setState({ reachedPhotos: true });
+}
+
+export function usePushesPutOff(): boolean {
+  return useProgress((state) => state.pushesPutOff);
+}
+
+export function putOffPushes(): void {
+  useProgress.setState({ pushesPutOff: true });
 }
 
 export function closeOnboarding(): void {

@@ -20,6 +20,15 @@ export interface ProfileDraft extends Pick<
   confirmsAdult: boolean;
 }
 
+// Arabic, Persian and full-width number pads type their own digits.
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
+
+export function readYear(typed: string): number {
+  return Number(
+    typed.replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+  );
+}
+
 export function draftOf(me: Me): ProfileDraft {
   const { displayName, city, goals, level, styles, slots, gym, bio } = me;
   return {
@@ -46,7 +55,7 @@ export async function saveProfile(draft: ProfileDraft): Promise<void> {
     await services().api.saveProfile({
       ...rest,
       level,
-      birthYear: Number(birthYear),
+      birthYear: readYear(birthYear),
       cityId: city.id,
       gymId: gym?.id,
     })

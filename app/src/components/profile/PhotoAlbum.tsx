@@ -15,7 +15,7 @@ export function PhotoAlbum({ children, ...frame }: Props): ReactElement {
   const used = photos.length + adding.length;
   const advice = photos.some(({ kind }) => kind === 'profile')
     ? 'Tap a photo to change it, or hold and drag to reorder.'
-    : 'Add at least one profile photo, so that partners know whom to look for.';
+    : 'Add at least one profile photo, so partners can spot you at the gym.';
 
   return (
     <StepFrame

@@ -1,22 +1,22 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Sheet } from '../../components/layout';
 import { NotificationsAsk } from '../../components/notices/NotificationsAsk';
 import { PillButton } from '../../components/ui';
+import { putOffPushes, usePushesPutOff } from '../../store/onboarding';
 import { usePushState } from '../../store/pushes';
 
 /** Asks between the steps and Photos. After a refusal it stays, to say what happens instead. */
 export function NotificationsSheet(): ReactElement | null {
   const permission = usePushState((state) => state.permission);
-  const [open, setOpen] = useState(permission === 'askable');
-  if (!open || permission === 'granted') return null;
+  const putOff = usePushesPutOff();
+  if (putOff || !permission || permission === 'granted') return null;
 
-  const close = (): void => setOpen(false);
   return (
     <Sheet
       title="Notifications"
-      onClose={close}
-      footer={<PillButton kind="link" label="Not now" onPress={close} />}
+      onClose={putOffPushes}
+      footer={<PillButton kind="link" label="Not now" onPress={putOffPushes} />}
     >
       <NotificationsAsk />
     </Sheet>

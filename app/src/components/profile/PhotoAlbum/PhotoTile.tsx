@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import type { Photo } from '@repfellow/contract';
 
@@ -20,12 +20,16 @@ export function PhotoTile({ photo, name, main, onPress }: Props): ReactElement {
     <TileFrame
       corner={{ icon: 'pencil', label: `Edit ${name.toLowerCase()}`, onPress }}
     >
-      <Sortable.Touchable onTap={onPress} style={styles.picture}>
-        <ServerImage
-          path={photo.cardUrl}
-          label={name}
-          style={StyleSheet.absoluteFill}
-        />
+      <Sortable.Touchable
+        accessible
+        role="img"
+        aria-label={main ? `${name}, the main one` : name}
+        onTap={onPress}
+        style={styles.picture}
+      >
+        <View style={[StyleSheet.absoluteFill, styles.image]}>
+          <ServerImage path={photo.cardUrl} style={StyleSheet.absoluteFill} />
+        </View>
         {main && <InfoPill label="Main" />}
       </Sortable.Touchable>
     </TileFrame>
@@ -33,6 +37,8 @@ export function PhotoTile({ photo, name, main, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // A browser would start its own drag of the image, which ends ours.
+  image: { pointerEvents: 'none' },
   picture: {
     flex: 1,
     alignItems: 'flex-start',

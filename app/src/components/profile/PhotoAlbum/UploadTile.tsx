@@ -25,12 +25,17 @@ export function UploadTile({ upload }: { upload: Upload }): ReactElement {
     void sendUpload(upload.id);
   }
 
+  function discard(): void {
+    hideToast();
+    dropUploads(upload.id);
+  }
+
   return upload.failed ? (
     <TileFrame
       corner={{
         icon: 'close',
         label: 'Discard upload',
-        onPress: () => dropUploads(upload.id),
+        onPress: discard,
       }}
       style={[styles.tile, styles.failed]}
     >
@@ -56,7 +61,7 @@ export function UploadTile({ upload }: { upload: Upload }): ReactElement {
         </AppText>
         <StepBar
           label="Uploading"
-          filled={Math.floor(upload.progress * PROGRESS_STEPS)}
+          filled={1 + Math.floor(upload.progress * (PROGRESS_STEPS - 1))}
           total={PROGRESS_STEPS}
         />
       </View>
@@ -67,7 +72,7 @@ export function UploadTile({ upload }: { upload: Upload }): ReactElement {
 const styles = StyleSheet.create({
   tile: { backgroundColor: colors.card },
   failed: { borderWidth: 1, borderColor: colors.error },
-  preview: { opacity: 0.15 },
+  preview: { opacity: 0.08 },
   content: {
     flex: 1,
     justifyContent: 'center',

@@ -10,13 +10,14 @@ import {
 import { z } from 'zod';
 
 import { serverNow } from '../../../store/clock';
+import { readYear } from '../../../store/profile';
 import { CityField } from '../../places/CityField';
 import { BoundTextField, Chip, Column, FieldProblem, Row } from '../../ui';
 import type { FieldsProps, ProfileStep } from './step';
 
 export const aboutYou: ProfileStep = {
   title: 'About you',
-  lead: 'Members see your name and age. Your city decides whom you meet.',
+  lead: 'Partners see your name and age. You’ll match with people in your city.',
   schema: z
     .object({
       displayName: ProfileFields.shape.displayName,
@@ -26,7 +27,7 @@ export const aboutYou: ProfileStep = {
     })
     .superRefine(({ birthYear, confirmsAdult }, context) => {
       const problem = ageProblem(
-        { birthYear: Number(birthYear), confirmsAdult },
+        { birthYear: readYear(birthYear), confirmsAdult },
         serverNow()
       );
       if (problem)
@@ -78,7 +79,7 @@ function AdultTick({ control }: FieldsProps): ReactElement | null {
     control,
     name: 'confirmsAdult',
   });
-  if (!mustConfirmAdult(Number(birthYear), serverNow())) return null;
+  if (!mustConfirmAdult(readYear(birthYear), serverNow())) return null;
 
   return (
     <Column gap="sm">

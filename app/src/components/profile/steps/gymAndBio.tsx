@@ -8,7 +8,7 @@ import type { FieldsProps, ProfileStep } from './step';
 
 export const gymAndBio: ProfileStep = {
   title: 'Your gym and bio',
-  lead: 'Both can wait, but a shared gym counts most in a match.',
+  lead: 'Tell partners where you train and what you are after.',
   schema: ProfileFields.pick({ bio: true }).extend({ gym: Gym.nullable() }),
   Fields,
 };
