@@ -15,7 +15,7 @@ import {
 import { services } from '../services';
 import { accountStore } from './accountStore';
 import { useFromNow } from './clock';
-import { refreshLists, usePagedQuery } from './queries';
+import { queryClient, refreshLists, usePagedQuery } from './queries';
 
 /** Longer than a call can take. */
 const SKIP_UNDER_WAY_MS = 60_000;
@@ -23,7 +23,7 @@ const MOST_REMEMBERED = 1000;
 
 /**
  * When each card was skipped or sent a request. Lists asked for before then
- * still hold it, be they saved, under another filter or on their way.
+ * still hold it, be they on screen, saved or on their way.
  */
 const useActedOn = accountStore('discoverActedOn', {
   times: {} as Record<string, number>,
@@ -45,6 +45,8 @@ export function useCandidates(
     async fetchPage(cursor) {
       const askedAt = Date.now();
       const page = await services().api.discover({ ...filters, cursor });
+      // Only the last list is kept: an older one may hold someone since blocked.
+      queryClient.removeQueries({ queryKey: ['discover'], type: 'inactive' });
       return {
         ...page,
         items: page.items.map((card) => ({ ...card, askedAt })),
