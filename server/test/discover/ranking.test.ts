@@ -52,6 +52,8 @@ const city = fc.array(
       fc.constantFrom('active', 'hidden', 'suspended', 'deleted'),
       'active'
     ),
+    // Those who train just like the viewer tie at the very ceiling of their kind.
+    alike: fc.subarray(['goalMask', 'levelRank', 'styleMask', 'slotMask']),
     hasPhoto: rarely(fc.boolean(), true),
     tie: rarely(fc.constantFrom(...Object.keys(TIES)), null),
   }),
@@ -136,7 +138,13 @@ test('all pages together are exactly the ranking that the pure score gives', asy
       fc.constantFrom(0, 20, 1000),
       (own, others, filters, limit, smallCity) =>
         rolledBack(async (ctx) => {
-          const [viewer, ...members] = [own, ...others].map(toRow);
+          const viewer = toRow(own);
+          const members = others.map(({ alike, ...member }) =>
+            toRow({
+              ...member,
+              ...Object.fromEntries(alike.map((trait) => [trait, own[trait]])),
+            })
+          );
           await ctx.db.insert(UserRow, [viewer, ...members]);
           for (const { id, tie } of members)
             await TIES[tie]?.make(ctx, viewer.id, id);
@@ -159,6 +167,6 @@ test('all pages together are exactly the ranking that the pure score gives', asy
           );
         })
     ),
-    { numRuns: Number(process.env.RUNS ?? 50) }
+    { numRuns: 60 }
   );
-}, 600_000);
+});
