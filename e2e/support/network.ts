@@ -19,6 +19,8 @@ export async function goOffline(page: Page) {
     (url) => existsSync(fileOf(url)),
     (route) => route.fulfill({ path: fileOf(new URL(route.request().url())) })
   );
+  // Chromium takes a page served that way for a public one, which needs leave to reach loopback.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
   await expect(shown(page, BANNER)).toBeVisible();
 }

@@ -22,7 +22,11 @@ export async function sendText(
   const send =
     senders.get(ctx) ??
     inBatches<Typed, Message>((batch) =>
-      transact(ctx, (tx) => storeTexts(tx, batch))
+      transact(ctx, async (tx) => {
+        await lockChatMembers(tx, batch);
+        // Timed once the locks are held, so that `sentAt` rises with `seq`.
+        return storeTexts({ ...tx, now: tx.clock.now() }, batch);
+      })
     );
   senders.set(ctx, send);
   return { message: await send({ ...payload, userId }) };
@@ -32,7 +36,6 @@ async function storeTexts(
   tx: Action,
   batch: Typed[]
 ): Promise<(Message | Refusal)[]> {
-  await lockChatMembers(tx, batch);
   const seatOf = await findSeats(tx, batch);
   const repeats = await tx.db.findBy(MessageRow, {
     id: Any(batch.map(({ id }) => id)),
