@@ -103,6 +103,18 @@ test('branches with no address at all say where they lie', async () => {
   ]);
 });
 
+test('a vague address merges no branch of a later file, but does stop a member’s copy', async () => {
+  const { added } = await importRows('Anvil,,51.465,-0.115');
+  await importRows('Anvil,,51.467,-0.11');
+  const copy = await api.addGym({
+    cityId: CITIES.london,
+    name: 'anvil',
+    address: 'brixton',
+  });
+  expect(copy.id).toBe(added[0].gym.id);
+  expect(await db.count(GymRow)).toBe(2);
+});
+
 test('bad rows are reported by line, and the rest go in', async () => {
   const outcome = await importRows(
     'No pin,1 Road,,',

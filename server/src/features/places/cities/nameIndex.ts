@@ -2,7 +2,7 @@ import { plainWords, tailsOf } from '../spelling';
 import { atlas } from './atlas';
 import type { CityRecord } from './cityFile';
 
-export interface CityName {
+interface CityName {
   key: string;
   city: CityRecord;
   /** The share of the city's population that counts when this name is typed. */

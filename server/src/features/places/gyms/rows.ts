@@ -13,9 +13,9 @@ type GymFields = Pick<GymRow, 'cityId' | 'name' | 'address'> &
   };
 
 /** Hashed, because a long text in Latin letters may not fit an index. */
-export function gymKey(...texts: string[]): string {
+function keyOf(name: string, address: string): string {
   return createHash('sha1')
-    .update(texts.map(plainKey).join('|'))
+    .update(`${plainKey(name)}|${plainKey(address)}`)
     .digest('base64url');
 }
 
@@ -26,7 +26,7 @@ export function newGymRow({ chain = '', ...gym }: GymFields): GymRow {
   );
   return {
     id: randomUUID(),
-    key: gymKey(gym.name, gym.address),
+    key: keyOf(gym.name, gym.address),
     searchText: searchTextOf([gym.name, chain], gym.address, places),
     imported: false,
     memberCount: 0,

@@ -41,15 +41,15 @@ function streetKey({ cityId, name, address }: GymRow): string {
 export function merge(candidates: Candidate[], stored: GymRow[]): Merged {
   const index = new Map<string, Known[]>();
   const under = (key: string): Known[] => index.get(key) ?? [];
-  const file = (key: string, known: Known): unknown =>
+  const enter = (key: string, known: Known): unknown =>
     index.set(key, [...under(key), known]);
 
-  function twinOf(gym: GymRow & Pin): Known | undefined {
+  function twinOf({ gym, exact }: Candidate): Known | undefined {
     const close = [-1, 0, 1]
       .flatMap((shift) => under(bandKey(gym, shift)))
       .find((other) => kmBetween(gym, other.gym as Pin) < TWIN_KM);
     return (
-      under(addressKey(gym))[0] ??
+      (exact ? under(addressKey(gym))[0] : undefined) ??
       close ??
       under(streetKey(gym)).find((other) => !pinOf(other.gym))
     );
@@ -58,8 +58,8 @@ export function merge(candidates: Candidate[], stored: GymRow[]): Merged {
   for (const gym of stored) {
     const known = { gym };
     const pin = pinOf(gym);
-    file(addressKey(gym), known);
-    file(pin ? bandKey({ ...gym, ...pin }) : streetKey(gym), known);
+    enter(addressKey(gym), known);
+    enter(pin ? bandKey({ ...gym, ...pin }) : streetKey(gym), known);
   }
 
   const merged: Merged = { added: [], pinned: [], alreadyStored: 0, twins: [] };
@@ -68,11 +68,13 @@ export function merge(candidates: Candidate[], stored: GymRow[]): Merged {
     (a, b) => Number(b.exact) - Number(a.exact)
   )) {
     const { gym, record } = candidate;
-    const twin = twinOf(gym);
+    const twin = twinOf(candidate);
     const known: Known = twin ?? { gym };
     if (!twin) {
+      // An address with no house number may fit two branches, which can't share a key.
+      if (index.has(addressKey(gym))) gym.key = gym.id;
       merged.added.push(candidate);
-      file(bandKey(gym), known);
+      enter(bandKey(gym), known);
     } else if (twin.place) {
       merged.twins.push({
         record,
@@ -84,10 +86,10 @@ export function merge(candidates: Candidate[], stored: GymRow[]): Merged {
     } else {
       twin.gym = { ...twin.gym, lat: gym.lat, lng: gym.lng, imported: true };
       merged.pinned.push(twin.gym);
-      file(bandKey(gym), twin);
+      enter(bandKey(gym), twin);
     }
     known.place ??= record.place;
-    index.set(addressKey(gym), [known]);
+    if (!index.has(addressKey(gym))) enter(addressKey(gym), known);
   }
   return merged;
 }

@@ -3,7 +3,7 @@ import { NewGym, type Pin } from '@repfellow/contract';
 import type { GymRow } from '../../../db/entities';
 import { metroOf, placeAt } from '../cities/atlas';
 import type { CityRecord } from '../cities/cityFile';
-import { gymKey, newGymRow } from '../gyms/rows';
+import { newGymRow } from '../gyms/rows';
 import { plainKey, plainWords } from '../spelling';
 import { addressOf, wayFromCentre } from './address';
 import { countEach } from './countEach';
@@ -124,11 +124,7 @@ function candidateOf(
         : address,
     imported: true,
   });
-  // A vague address may fit two branches, so the pin says which gym this is.
-  const key = exact
-    ? gym.key
-    : gymKey(name, `${pin.lat + 90}`, `${pin.lng + 180}`);
-  return { record, exact, gym: { ...gym, ...pin, key }, city: metroOf(place) };
+  return { record, exact, gym: { ...gym, ...pin }, city: metroOf(place) };
 }
 
 /** Parts the named indoor gyms, each with its city, from all else in a file. */
