@@ -152,7 +152,7 @@ test('a phone that hangs holds up neither other phones nor later notices', async
 test('what a crashed server had claimed goes out when its lease ends', async () => {
   const { ana, token } = await phoneThatAnswers();
   await queue(world, ana, { dueAt: after(600) });
-  await claimDue({ ...world.ctx, clock: { now: () => after(600) } }, 100);
+  await claimDue({ ...world.ctx, clock: { now: () => after(600) } });
   expect(await triesBy(token, [9000])).toEqual([0]);
 
   await db.update(OutboxRow, { userId: ana.id }, { leasedUntil: new Date(0) });

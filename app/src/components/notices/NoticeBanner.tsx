@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm + spacing.xs,
-    padding: spacing.xs,
   },
   mark: {
     width: TOUCH_SIZE,

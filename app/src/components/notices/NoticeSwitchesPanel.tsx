@@ -1,10 +1,38 @@
 import type { ReactElement } from 'react';
+import type { NoticeSwitches } from '@repfellow/contract';
 
 import { useAttempt } from '../../hooks/useAttempt';
 import { setNoticeSwitch, useNoticeSwitches } from '../../store/noticeSwitches';
-import { Column, Loadable, Panel, SwitchRow } from '../ui';
-import { NOTICE_KINDS, type NoticeKind } from './noticeKinds';
+import { Column, type IconName, Loadable, Panel, SwitchRow } from '../ui';
 import { NotificationsAsk } from './NotificationsAsk';
+
+interface NoticeKind {
+  name: keyof NoticeSwitches;
+  title: string;
+  detail: string;
+  icon: IconName;
+}
+
+const NOTICE_KINDS: NoticeKind[] = [
+  {
+    name: 'buddies',
+    title: 'Buddies',
+    detail: 'Requests and Ready Today',
+    icon: 'people-outline',
+  },
+  {
+    name: 'messages',
+    title: 'Messages',
+    detail: 'Chats, plans and cancellations',
+    icon: 'chatbubble-outline',
+  },
+  {
+    name: 'reminders',
+    title: 'Reminders',
+    detail: 'Before and after a session',
+    icon: 'alarm-outline',
+  },
+];
 
 export function NoticeSwitchesPanel(): ReactElement {
   const query = useNoticeSwitches();

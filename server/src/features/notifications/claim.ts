@@ -5,6 +5,7 @@ import { type DeviceRow, OutboxRow } from '../../db/entities';
 import { columnsOf } from '../../db/prepared';
 import { reachableSql } from '../safety/visibility';
 
+export const BATCH = 500;
 /** Longer than a gateway may take, so a lease runs out only when its server has died. */
 const LEASE = `interval '30 seconds'`;
 
@@ -24,17 +25,14 @@ const STILL_TRUE = `o.expires_at > $1
     FROM sessions s WHERE s.id = o.session_id))`;
 
 /** Leases the notices that are longest due, and reads what decides about them as it is now. */
-export function claimDue(
-  { db, clock }: Context,
-  limit: number
-): Promise<Claim[]> {
+export function claimDue({ db, clock }: Context): Promise<Claim[]> {
   return db.query(
     `WITH claimed AS (
        UPDATE outbox SET leased_until = now() + ${LEASE}
        WHERE id = ANY (ARRAY(
          SELECT id FROM outbox
          WHERE due_at <= $1 AND (leased_until IS NULL OR leased_until < now())
-         ORDER BY due_at LIMIT $2 FOR UPDATE SKIP LOCKED))
+         ORDER BY due_at LIMIT ${BATCH} FOR UPDATE SKIP LOCKED))
        RETURNING *)
      SELECT ${columnsOf(db, OutboxRow, 'o')},
        (${STILL_TRUE}) IS TRUE AS "stillTrue",
@@ -43,6 +41,6 @@ export function claimDue(
         FROM devices d
         WHERE d.user_id = o.user_id AND d.token = coalesce(o.device_token, d.token)) AS phones
      FROM claimed o ORDER BY o.due_at, o.id`,
-    [clock.now(), limit]
+    [clock.now()]
   );
 }

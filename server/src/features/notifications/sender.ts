@@ -2,12 +2,11 @@ import { setTimeout as pause } from 'node:timers/promises';
 import pLimit from 'p-limit';
 
 import type { Context } from '../../context';
-import { claimDue } from './claim';
+import { BATCH, claimDue } from './claim';
 import { deliver } from './deliver';
 import { OUTBOX_JOB } from './outbox';
 import { type Receipt, recordReceipts } from './record';
 
-const BATCH = 500;
 /** How long a full batch's slow phones may keep the next batch waiting. */
 const PATIENCE_MS = 250;
 /** The rest after a small batch, in which a busy chat's notices gather into one. */
@@ -37,7 +36,7 @@ function createSender(ctx: Context): Sender {
 
   async function startBatch(): Promise<Promise<void>[]> {
     await inTurn(record);
-    return (await claimDue(ctx, BATCH)).map((claim) => {
+    return (await claimDue(ctx)).map((claim) => {
       const delivery = deliver(ctx, claim).then((receipt) => {
         underWay.delete(delivery);
         unrecorded.add(receipt);
