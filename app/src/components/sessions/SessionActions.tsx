@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   openActions,
   type Session,
@@ -7,6 +8,7 @@ import {
 
 import { useFromNow } from '../../store/clock';
 import { useMe } from '../../store/me';
+import { spacing } from '../../theme';
 import { Row } from '../ui';
 import { AnswerButtons } from './AnswerButtons';
 import { CancelButton } from './CancelButton';
@@ -40,7 +42,7 @@ export function SessionActions({ session, brief }: Props): ReactElement {
       <DoneButton sessionId={session.id} allowed={canMarkDone} />
       {canAnswer && <AnswerButtons session={session} />}
       {!brief && (canMove || canCancel) && (
-        <Row wrap gap="xs">
+        <Row wrap style={styles.links}>
           {canMove && <MoveButton session={session} />}
           {canCancel && <CancelButton session={session} />}
         </Row>
@@ -48,3 +50,7 @@ export function SessionActions({ session, brief }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { gap: 0, marginVertical: -spacing.xs },
+});
