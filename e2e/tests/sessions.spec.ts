@@ -11,7 +11,7 @@ import {
   proposed,
   waitingForMe,
 } from '../support/planning';
-import { pushesOf } from '../support/pushes';
+import { noticeBanner, pushesOf } from '../support/pushes';
 import { button, expect, openTab, shown, test } from '../support/test';
 
 test('acceptance 5: Session proposal and confirm', async ({
@@ -60,7 +60,7 @@ test('acceptance 6: Reminder push', async ({ world, openApp }) => {
   expect(reminders()).toEqual([]);
   await world.setClock('2027-02-02T06:00:00Z');
   expect(reminders()).toMatchObject([{ data: { sessionId: id } }]);
-  await expect(page.getByRole('status')).toContainText(reminders()[0].title);
+  await expect(noticeBanner(page)).toContainText(reminders()[0].title);
 });
 
 test('a confirmed session moves only once the other accepts', async ({

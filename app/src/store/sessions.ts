@@ -98,7 +98,8 @@ function useRefreshAsTimePasses(): void {
   const me = useMe();
   const agenda = useAgenda().data;
   const outdated = useFromNow((now) => {
-    if (!agenda) return false;
+    // Between ticks the clock lags behind a fresh answer.
+    if (!agenda || +now <= agenda.asOf) return false;
     const then = new Date(agenda.asOf);
     return (
       daysFrom(then, now, agenda.timeZone) !== 0 ||

@@ -7,6 +7,7 @@ import {
 } from '@repfellow/contract';
 import { differenceInMinutes } from 'date-fns';
 
+import { NotificationsAsk } from '../../../components/notices/NotificationsAsk';
 import {
   OFFSET_NAMES,
   useReminderOffset,
@@ -31,7 +32,7 @@ export function MyReminder({
     const moment = reminderMoment(startAt, minutes, serverNow());
     if (moment && differenceInMinutes(startAt, moment) < minutes) {
       showToast({
-        tone: 'notice',
+        tone: 'done',
         text: 'That moment has passed, so the next shorter one applies.',
       });
     }
@@ -54,6 +55,7 @@ export function MyReminder({
           />
         ))}
       </Row>
+      <NotificationsAsk aside />
     </Column>
   );
 }
