@@ -31,6 +31,7 @@ export async function getRewards(
   await completeOverdue(ctx, id);
 
   // One statement reads balance and history, so no award can come between them.
+  // The row comparison and the subquery keep it reading the member's index in order.
   const rows = await queryPrepared<HistoryRow>(
     ctx.db,
     `SELECT e.id, e.reason, e.points, e.created_at AS "createdAt", e.session_id AS "sessionId",
@@ -38,7 +39,7 @@ export async function getRewards(
        (SELECT points FROM users WHERE id = $1) AS balance
      FROM point_events e LEFT JOIN sessions s ON s.id = e.session_id
      WHERE e.user_id = $1 AND (e.user_id, e.id) < ($1, $2)
-     ORDER BY e.id DESC LIMIT ${PAGE_SIZE + 1}`,
+     ORDER BY e.id DESC LIMIT (SELECT ${PAGE_SIZE + 1})`,
     [id, before]
   );
   const page = toPage(rows, PAGE_SIZE, (last) => Number(last.id));

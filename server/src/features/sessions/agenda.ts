@@ -23,7 +23,7 @@ const AWAITING_ANSWER = `(
 const AWAITING_DONE = `(${nearestSql({
   statuses: ['confirmed'],
   where: `start_at < $2 AND ${END_SQL} <= $2 AND $1 <> ALL(done_by) AND coalesce(done_deadline > $2, true)`,
-  order: 'start_at DESC',
+  order: 'DESC',
   limit: MOST_WAITING,
 })}) s ORDER BY start_at DESC, id`;
 

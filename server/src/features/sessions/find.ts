@@ -79,18 +79,20 @@ export const END_SQL = `start_at + duration_min * interval '1 minute'`;
 /**
  * SQL: the first sessions of member $1 in each status and on either side. Each
  * part reads an index in order and stops, however long the member's history is.
+ * The limit is a subquery: if the planner saw it, it would expect fewer rows
+ * than that, as most members have, and would fetch and sort them all.
  */
 export function nearestSql(query: {
   statuses: readonly SessionState[];
   where: string;
-  order: string;
+  order: 'ASC' | 'DESC';
   limit: number;
 }): string {
   const sides = ['proposer_id', 'invitee_id'].map(
     (
       side
     ) => `(SELECT * FROM sessions WHERE ${side} = $1 AND status = wanted AND ${query.where}
-      ORDER BY ${query.order} LIMIT ${query.limit})`
+      ORDER BY start_at ${query.order} FETCH FIRST (SELECT ${query.limit}) ROWS WITH TIES)`
   );
   return `SELECT found.* FROM unnest('{${query.statuses.join()}}'::text[]) wanted,
     LATERAL (${sides.join(' UNION ALL ')}) found`;

@@ -27,7 +27,7 @@ function aheadSql(statuses: readonly SessionState[], where: string): string {
   return nearestSql({
     statuses,
     where: `${where} AND start_at >= ${NOW} + ${REACHED} AND (start_at > ${NOW} + ${REACHED} OR id > $4)`,
-    order: 'start_at, id',
+    order: 'ASC',
     limit: PAGE_SIZE + 1,
   });
 }
@@ -35,7 +35,7 @@ function aheadSql(statuses: readonly SessionState[], where: string): string {
 const BEHIND = nearestSql({
   statuses: SESSION_STATES,
   where: `NOT ${UPCOMING} AND start_at <= least(${NOW}, ${NOW} - ${REACHED}) AND (start_at < ${NOW} - ${REACHED} OR id > $4)`,
-  order: 'start_at DESC, id',
+  order: 'DESC',
   limit: PAGE_SIZE + 1,
 });
 

@@ -12,7 +12,7 @@ const ROWS_PER_WRITE = 1000;
 interface StepScope extends Pairing {
   /** The session that the step is about, and that the caller gets back. */
   session: SessionRow;
-  /** The other weeks of its series, but for those that went unanswered. */
+  /** The rest of its series; while it is proposed, the weeks that are open with it. */
   otherWeeks: SessionRow[];
 }
 
@@ -38,11 +38,12 @@ export async function beginStep(
     wentUnanswered(named, tx.now) &&
     (next.status === 'proposed' || isRepeatedStep(factsOf(next), step));
   const session = passesOn ? next : named;
-  return {
-    ...pairing,
-    session,
-    otherWeeks: weeks.filter((week) => week.id !== session.id),
-  };
+  const otherWeeks = weeks.filter(
+    ({ id, status }) =>
+      id !== session.id &&
+      (session.status !== 'proposed' || status === 'proposed')
+  );
+  return { ...pairing, session, otherWeeks };
 }
 
 export async function saveSessions(

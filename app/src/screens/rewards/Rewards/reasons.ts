@@ -9,7 +9,7 @@ export const REASON_LOOKS: Record<
   session_completed: {
     icon: 'barbell-outline',
     title: 'A completed session',
-    terms: 'Mark it Done. Up to two a day.',
+    terms: 'Up to two a day.',
   },
   streak_week: {
     icon: 'flame-outline',
