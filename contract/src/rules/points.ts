@@ -6,9 +6,9 @@ export const POINTS: Record<PointReason, number> = {
   first_buddy: 5,
 };
 
-export const PAID_SESSIONS_A_DAY = 2;
+const PAID_SESSIONS_A_DAY = 2;
 export const WEEKLY_GOAL = 3;
-export const BADGE_THRESHOLDS = [50, 200, 500] as const;
+const BADGE_THRESHOLDS = [50, 200, 500] as const;
 
 /**
  * What a completed session earns a member who marked it Done. The counts are

@@ -90,15 +90,23 @@ test.each([
   }
 );
 
-test('changing the offset after the reminder sends no second one', async () => {
-  const { ana, agree } = await planners(world);
-  const { id } = await agree(feb(2, '07:00'));
-  expect(await remindedAt(ana, 2, ['06:00'])).toEqual(['06:00']);
+test.each([
+  [15, ['06:45']],
+  [60, []],
+  [1440, []],
+] as const)(
+  'after the 06:00 reminder, choosing %i minutes brings %j',
+  async (minutes, arrivals) => {
+    const { ana, agree, pushes } = await planners(world);
+    const { id } = await agree(feb(2, '07:00'));
+    expect(await remindedAt(ana, 2, ['06:00'])).toEqual(['06:00']);
 
-  const { reminderMin } = await ana.api.setReminder({ id, minutes: 15 });
-  expect(reminderMin[ana.id]).toBe(15);
-  expect(await remindedAt(ana, 2, ['06:45', '07:00'])).toEqual([]);
-});
+    const { reminderMin } = await ana.api.setReminder({ id, minutes });
+    expect(reminderMin[ana.id]).toBe(minutes);
+    expect(await remindedAt(ana, 2, MORNING.slice(2))).toEqual(arrivals);
+    expect(await pushes(ana, 'mark_done')).toHaveLength(1);
+  }
+);
 
 test('every week of a series reminds', async () => {
   const { ben, agree } = await planners(world);

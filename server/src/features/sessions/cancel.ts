@@ -14,7 +14,7 @@ import { afterStep, factsOf, partnerIn } from './rows';
 import { beginStep, saveSessions } from './step';
 import { earliestOf, planInWords } from './words';
 
-export async function cancelSession(
+export async function callOffSession(
   tx: Action,
   memberId: string,
   { id, andLater }: ParsedInput<'cancelSession'>

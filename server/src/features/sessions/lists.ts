@@ -54,7 +54,7 @@ const LISTS = {
 const milliseconds = z.int().min(-1e13).max(1e13);
 const Position = z.tuple([milliseconds, milliseconds, uuid]);
 
-export async function listSessions(
+export async function pageOfSessions(
   ctx: MemberContext,
   { when, cursor }: ParsedInput<'listSessions'>
 ): Promise<Page<Session>> {

@@ -1,4 +1,5 @@
 import { reminderMoment, type ReminderOffset } from '@repfellow/contract';
+import { differenceInMinutes } from 'date-fns';
 
 import type { Action } from '../../context';
 import type { SessionRow } from '../../db/entities';
@@ -14,10 +15,19 @@ import { DEFAULT_REMINDER_MIN, spanOf } from './rows';
 import { saveSessions } from './step';
 import { whenInWords } from './words';
 
-/** Replaces what was queued for these sessions, whose time has just been agreed. */
+/** For sessions whose time has just been agreed. */
 export async function queueReminders(
   tx: Action,
   { me, partner }: Pairing,
+  rows: SessionRow[]
+): Promise<void> {
+  await requeueMine(tx, { me, partner }, rows);
+  await requeueMine(tx, { me: partner, partner: me }, rows);
+}
+
+async function requeueMine(
+  tx: Action,
+  pairing: Pairing,
   rows: SessionRow[]
 ): Promise<void> {
   const gyms = await findGyms(
@@ -26,16 +36,14 @@ export async function queueReminders(
   );
   await withdrawReminders(
     tx,
-    rows.map((row) => row.id)
+    rows.map((row) => row.id),
+    pairing.me.id
   );
   await notify(
     tx,
     rows.flatMap((row) => {
       const gymName = row.gymId ? gyms.get(row.gymId)?.name : undefined;
-      return [
-        ...noticesFor({ me, partner }, row, gymName, tx.now),
-        ...noticesFor({ me: partner, partner: me }, row, gymName, tx.now),
-      ];
+      return noticesFor(pairing, row, gymName, tx.now);
     })
   );
 }
@@ -85,7 +93,7 @@ export async function setReminder(
   memberId: string,
   { id, minutes }: { id: string; minutes: ReminderOffset }
 ): Promise<SessionRow> {
-  const { session } = await lockSession(tx, memberId, id);
+  const { session, ...pairing } = await lockSession(tx, memberId, id);
   if (session.reminderMin[memberId] === minutes) return session;
 
   const changed = {
@@ -95,8 +103,13 @@ export async function setReminder(
   };
   await saveSessions(tx, [changed]);
 
-  // Only a reminder that still waits is moved, so none goes out a second time.
   const dueAt = reminderMoment(session.startAt, minutes, tx.now);
-  if (dueAt) await retimeReminder(tx, id, memberId, dueAt);
+  if (!dueAt || session.status !== 'confirmed') return changed;
+
+  // The moment that was asked for always reminds. A shorter offset in its place
+  // only moves a reminder that still waits, so that it never adds a second.
+  if (differenceInMinutes(session.startAt, dueAt) === minutes)
+    await requeueMine(tx, pairing, [changed]);
+  else await retimeReminder(tx, id, memberId, dueAt);
   return changed;
 }

@@ -6,11 +6,11 @@ import type { Feature, MemberContext } from '../../feature';
 import { getAgenda } from './agenda';
 import { answerSession } from './answer';
 import { calendarFile } from './calendar';
-import { cancelSession } from './cancel';
+import { callOffSession } from './cancel';
 import { completeOverdue, markDone } from './done';
 import { findOwnSession } from './find';
 import { getPlanHints } from './hints';
-import { listSessions } from './lists';
+import { pageOfSessions } from './lists';
 import { moveSession } from './move';
 import { sessionPresenter } from './present';
 import { proposeSession } from './propose';
@@ -20,7 +20,7 @@ export const sessions: Feature = {
   routes: {
     getPlanHints,
     getAgenda,
-    listSessions,
+    listSessions: pageOfSessions,
     getSession,
     getCalendarFile: async (ctx, input) =>
       calendarFile(await getSession(ctx, input), ctx.clock.now()),
@@ -32,7 +32,7 @@ export const sessions: Feature = {
       answerSession(tx, memberId, { ...input, type: 'decline' })
     ),
     moveSession: acting(moveSession),
-    cancelSession: acting(cancelSession),
+    cancelSession: acting(callOffSession),
     markDone: acting(markDone),
     setReminder: acting(setReminder),
   },

@@ -25,7 +25,7 @@ const USUAL_HOUR: Record<DayPart, number> = {
 const WEEKS_PER_LOOKUP = 3;
 const HALF_HOUR = HOUR / 2;
 
-export interface Outlook extends Pairing {
+interface Outlook extends Pairing {
   chatId: string;
   now: Date;
   timeZone: string;

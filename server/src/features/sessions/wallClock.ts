@@ -46,7 +46,7 @@ export function midnightOf(reading: number): number {
   return Math.floor(reading / DAY) * DAY;
 }
 
-export function mondayOf(reading: number): number {
+function mondayOf(reading: number): number {
   return A_MONDAY + Math.floor((reading - A_MONDAY) / WEEK) * WEEK;
 }
 
