@@ -55,7 +55,7 @@ export const chatRoutes = {
     input: z.object({
       id: uuid,
       cursor,
-      beforeSeq: z.coerce.number<number>().pipe(z.int32()).optional(),
+      beforeSeq: z.coerce.number<number>().int().positive().optional(),
     }),
     output: pageOf(Message),
   },

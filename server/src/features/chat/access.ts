@@ -10,6 +10,7 @@ export interface Seat {
   userId: string;
   displayName: string;
   partnerId: string;
+  lastSeq: number;
   /** The two are buddies, and can write to each other. */
   open: boolean;
 }
@@ -36,7 +37,7 @@ export function chatsOfSql(userId: string): string {
 // The LIMIT keeps each lookup on the chat's own key, whatever the statistics say.
 const SEATS = `
   SELECT chat.id AS "chatId", asked.user_id AS "userId", chat.display_name AS "displayName",
-    chat.partner_id AS "partnerId", chat.open
+    chat.partner_id AS "partnerId", chat.last_seq AS "lastSeq", chat.open
   FROM unnest($1::uuid[], $2::uuid[]) asked(chat_id, user_id), LATERAL (
     SELECT mine.*, me.display_name FROM (${chatsOfSql('asked.user_id')}) mine, users me
     WHERE mine.id = asked.chat_id AND me.id = asked.user_id AND me.status IN ('active', 'hidden')

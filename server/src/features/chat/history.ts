@@ -4,7 +4,7 @@ import {
   type Page,
   type ParsedInput,
 } from '@repfellow/contract';
-import { LessThan } from 'typeorm';
+import { Between } from 'typeorm';
 import { z } from 'zod';
 
 import { MessageRow, ReadMarkRow } from '../../db/entities';
@@ -17,14 +17,16 @@ export async function readHistory(
   ctx: MemberContext,
   { id: chatId, cursor, beforeSeq }: ParsedInput<'listMessages'>
 ): Promise<Page<Message>> {
-  const before = readCursor(z.int32(), cursor) ?? beforeSeq;
-  await requireSeat(ctx, { chatId, userId: ctx.member.id });
+  const before =
+    readCursor(z.int().positive(), cursor) ?? beforeSeq ?? Infinity;
+  const seat = await requireSeat(ctx, { chatId, userId: ctx.member.id });
+  const newest = Math.min(seat.lastSeq, before - 1);
 
+  // With no gaps in `seq`, a page is a range, which no plan can make slow.
   const [rows, marks] = await Promise.all([
     ctx.db.find(MessageRow, {
-      where: { chatId, ...(before !== undefined && { seq: LessThan(before) }) },
+      where: { chatId, seq: Between(newest - LIMITS.messagePage, newest) },
       order: { seq: 'DESC' },
-      take: LIMITS.messagePage + 1,
     }),
     ctx.db.findBy(ReadMarkRow, { chatId }),
   ]);
