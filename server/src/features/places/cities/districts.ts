@@ -2,7 +2,7 @@ import type { Pin } from '@repfellow/contract';
 
 import { kmBetween, vicinityOf } from '../geo';
 
-export interface Settlement extends Pin {
+interface Settlement extends Pin {
   id: number;
   population: number;
   country: string;
