@@ -81,7 +81,7 @@ export async function redeemCode<Result>(
       await tx.db.increment(MailedCodeRow, where, 'tries', 1);
       return Refusal.ofField(
         'code',
-        'That code isn’t right. Check the newest email from us.'
+        'That code isn’t right. Use the newest email.'
       );
     }
     await tx.db.delete(MailedCodeRow, where);
