@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type BlockedMember } from '@repfellow/contract';
+import type { BlockedMember } from '@repfellow/contract';
 
 import { Screen, TopBar } from '../../components/layout';
 import {

@@ -1,4 +1,4 @@
-import { type Action } from '../../context';
+import type { Action } from '../../context';
 import { ModerationStepRow, UserRow } from '../../db/entities';
 
 type Step = Pick<

@@ -1,8 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ReportFile } from '@repfellow/contract';
 
-import { AppText, Panel, Row, ServerImage } from '../../../components/ui';
+import {
+  AppText,
+  Panel,
+  Row,
+  ServerImage,
+  Tappable,
+} from '../../../components/ui';
 import { radius } from '../../../theme';
 
 export function ReportedProfile({
@@ -11,6 +17,7 @@ export function ReportedProfile({
   report: ReportFile;
 }): ReactElement | null {
   const { target, photos, bio, birthYear, cityName, gymName } = report;
+  const [enlargedId, setEnlargedId] = useState<string | null>(null);
   if (target.status === 'deleted') return null;
 
   return (
@@ -21,14 +28,20 @@ export function ReportedProfile({
       <Panel>
         <Row wrap>
           {photos.map(({ id, kind, url }) => (
-            // Uncropped, since what was reported may be at the edge.
-            <ServerImage
+            <Tappable
               key={id}
-              path={url}
-              label={`A ${kind} photo of ${target.displayName}`}
-              contentFit="contain"
-              style={styles.photo}
-            />
+              aria-label={`A ${kind} photo of ${target.displayName}`}
+              aria-expanded={id === enlargedId}
+              onPress={() => setEnlargedId(id === enlargedId ? null : id)}
+              style={id === enlargedId ? styles.large : styles.small}
+            >
+              {/* Uncropped, since what was reported may be at the edge. */}
+              <ServerImage
+                path={url}
+                contentFit="contain"
+                style={styles.photo}
+              />
+            </Tappable>
           ))}
         </Row>
         <AppText variant="small" color="muted">
@@ -41,5 +54,7 @@ export function ReportedProfile({
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '48%', aspectRatio: 1, borderRadius: radius.md },
+  small: { width: '48%' },
+  large: { width: '100%' },
+  photo: { aspectRatio: 1, borderRadius: radius.md },
 });
