@@ -60,8 +60,9 @@ export function keepPushesRegistered(): () => void {
     usePushState.setState({ tokenMissing });
     if (stopped || tokenMissing || token === held) return;
 
-    if (held || token === null) await push.unregister();
-    held = null;
+    const outdated = held;
+    held = undefined;
+    if (outdated || token === null) await push.unregister();
     if (token !== null) await push.register(token);
     held = token;
   }

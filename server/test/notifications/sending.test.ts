@@ -1,7 +1,9 @@
 import { NOTICE_TYPES } from '@repfellow/contract';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { sessionRow } from '../../../dev/src/driver/sessions';
+import { startDevServer } from '../../../dev/src/server/startDevServer';
+import type { PushOutcome } from '../../src/adapters/push/gateway';
 import { transact } from '../../src/context';
 import {
   BlockRow,
@@ -11,7 +13,7 @@ import {
 } from '../../src/db/entities';
 import { withdrawNoticesOf } from '../../src/features/notifications/outbox';
 import { testWorld } from '../support/world';
-import { addPhone, after, bannersOf, queue } from './support';
+import { addPhone, after, bannersOf, gate, queue } from './support';
 
 const world = await testWorld();
 const { db } = world.ctx;
@@ -86,6 +88,28 @@ test('a backlog of several batches goes out whole and in order', async () => {
   );
   await world.setClock(after(2 * HOUR));
   expect(pushes().map(({ body }) => body)).toEqual(bodies.reverse());
+});
+
+test('a server that stops records the push under way, and the next sends the rest', async () => {
+  const { ana, reminder, pushes } = await planned();
+  await queue(world, ana, { dueAt: after(600) }, reminder);
+  const answer = gate<PushOutcome>();
+  const send = vi.fn(() => answer.opened);
+  const leaving = await startDevServer({
+    databaseUrl: world.databaseUrl,
+    now: after(600).toISOString(),
+    services: { pushGateway: { send } },
+  });
+  await expect.poll(() => send).toHaveBeenCalledOnce();
+
+  const stopped = leaving.stop();
+  await world.catchUp();
+  answer.open({ result: 'sent' });
+  await stopped;
+  await world.setClock(after(HOUR));
+
+  expect(pushes()).toMatchObject([{ type: 'reminder' }]);
+  expect(await db.countBy(OutboxRow, { userId: ana.id })).toBe(0);
 });
 
 test.each([
