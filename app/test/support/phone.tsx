@@ -4,6 +4,7 @@ import { act, cleanup, render } from '@testing-library/react-native';
 
 import { chatEmitter } from '../../../dev/src/standIns/chatEmitter';
 import { localPush } from '../../../dev/src/standIns/localPush';
+import { memoryMedia } from '../../../dev/src/standIns/memoryMedia';
 import { memoryServer } from '../../../dev/src/standIns/memoryServer';
 import { SAMPLE_ME } from '../../../dev/src/standIns/samples';
 import { Repfellow } from '../../src/Repfellow';
@@ -19,12 +20,12 @@ export function testPhone({ signedIn = true, ...overrides } = {}) {
   let online = true;
   let tellNetwork = (_online: boolean) => {};
   const server = memoryServer();
-  const chat = chatEmitter(() => saved.userId);
+  const chat = chatEmitter(() => saved.userId, server.records.messages);
   const services = {
     api: server.api,
     auth: server.api,
     chat,
-    media: { upload: jest.fn(), sourceOf: (uri) => ({ uri }) },
+    media: memoryMedia(),
     network: {
       watch(handler) {
         tellNetwork = handler;
