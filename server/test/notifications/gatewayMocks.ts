@@ -135,7 +135,7 @@ export async function mockFcm() {
     const token = await jwtVerify(
       form.get('assertion') ?? '',
       googleKeys.publicKey,
-      { issuer: 'push@example.com', audience: `${server.origin}/token` }
+      { issuer: 'push@example.com', audience: `${oauth.origin}/token` }
     ).catch(() => null);
     if (
       !String(token?.payload.scope).endsWith('/auth/firebase.messaging') ||
@@ -148,10 +148,11 @@ export async function mockFcm() {
     return { status: 200, body: { access_token, expires_in: 3599 } };
   }
 
-  const server = await serve(http.createServer(), async (request) => {
-    if (request.url === '/token')
-      return grantAnswers.shift() ?? grant(new URLSearchParams(request.body));
-
+  const oauth = await serve(
+    http.createServer(),
+    async ({ body }) => grantAnswers.shift() ?? grant(new URLSearchParams(body))
+  );
+  const server = await serve(http2.createServer(), async (request) => {
     mock.requests.push(request);
     const { authorization = '' } = request.headers;
     if (!grants.includes(authorization) || mock.expired.has(authorization))
@@ -175,7 +176,7 @@ export async function mockFcm() {
       project_id: 'repfellow',
       client_email: 'push@example.com',
       private_key: googleKeys.privateKey.export(PEM),
-      token_uri: `${server.origin}/token`,
+      token_uri: `${oauth.origin}/token`,
     }),
   };
   return { ...mock, ...server, grantAnswers, settings: { fcm } };

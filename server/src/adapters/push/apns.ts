@@ -3,7 +3,7 @@ import { getUnixTime } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { SignJWT } from 'jose';
 
-import { type ApnsAnswer, apnsConnection } from './apnsConnection';
+import { type GatewayAnswer, lastingConnection } from './connection';
 import { alertOf, appDataOf } from './content';
 import { sharedCredential } from './credential';
 import {
@@ -30,7 +30,7 @@ const NEVER_RETRY = ['DeviceTokenNotForTopic', 'Forbidden', 'PayloadTooLarge'];
 
 export function apnsGateway(settings: ApnsSettings): PushGateway {
   const key = createPrivateKey(settings.privateKey);
-  const post = apnsConnection(settings.origin);
+  const post = lastingConnection(settings.origin);
   const withCredential = sharedCredential(async () => ({
     bearer: await new SignJWT()
       .setProtectedHeader({ alg: 'ES256', kid: settings.keyId })
@@ -58,7 +58,7 @@ export function apnsGateway(settings: ApnsSettings): PushGateway {
             payloadOf(push),
             signal
           ),
-        ({ reason }) => reason === 'ExpiredProviderToken'
+        (answer) => codeOf(answer) === 'ExpiredProviderToken'
       );
       return outcomeOf(answer, push);
     },
@@ -77,15 +77,19 @@ function payloadOf(push: Push): object {
   };
 }
 
-function outcomeOf(answer: ApnsAnswer, { expiresAt }: Push): PushOutcome {
+function codeOf({ body }: GatewayAnswer): string {
+  return (JSON.parse(body || '{}') as { reason?: string }).reason ?? '';
+}
+
+function outcomeOf(answer: GatewayAnswer, { expiresAt }: Push): PushOutcome {
   if (answer.status === 200) return { result: 'sent' };
-  if (answer.status === 410 || answer.reason === 'BadDeviceToken') {
+  const code = codeOf(answer);
+  if (answer.status === 410 || code === 'BadDeviceToken') {
     return { result: 'dead_token' };
   }
 
-  const reason = `APNs ${answer.status} ${answer.reason}`;
-  if (NEVER_RETRY.includes(answer.reason))
-    return { result: 'rejected', reason };
+  const reason = `APNs ${answer.status} ${code}`;
+  if (NEVER_RETRY.includes(code)) return { result: 'rejected', reason };
 
   // Apple asks for 15 minutes after a fault, which a reminder may not have.
   const afterFaultMs = Math.min(AFTER_FAULT_MS, (+expiresAt - Date.now()) / 2);

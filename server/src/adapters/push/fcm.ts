@@ -2,6 +2,7 @@ import { SWITCH_OF_NOTICE } from '@repfellow/contract';
 import { differenceInSeconds } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { type GatewayAnswer, lastingConnection } from './connection';
 import { alertOf, appDataOf } from './content';
 import { sharedCredential } from './credential';
 import {
@@ -26,28 +27,27 @@ interface FcmProblem {
 
 export function fcmGateway(settings: FcmSettings): PushGateway {
   const account = ServiceAccount.parse(JSON.parse(settings.serviceAccount));
-  const url = `${settings.origin}/v1/projects/${account.project_id}/messages:send`;
+  const post = lastingConnection(settings.origin);
+  const path = `/v1/projects/${account.project_id}/messages:send`;
   const withCredential = sharedCredential(() => fetchAccessToken(account));
 
   return {
     async send(push) {
       const signal = AbortSignal.timeout(ANSWER_WITHIN_MS);
-      const { response, body } = await withCredential(
-        async (bearer) => {
-          const response = await fetch(url, {
-            method: 'POST',
-            headers: {
+      const answer = await withCredential(
+        (bearer) =>
+          post(
+            {
+              ':path': path,
               authorization: `Bearer ${bearer}`,
               'content-type': 'application/json',
             },
-            body: JSON.stringify({ message: messageOf(push) }),
-            signal,
-          });
-          return { response, body: await response.text() };
-        },
-        ({ response }) => response.status === 401
+            { message: messageOf(push) },
+            signal
+          ),
+        ({ status }) => status === 401
       );
-      return outcomeOf(response, body);
+      return outcomeOf(answer);
     },
   };
 }
@@ -73,14 +73,11 @@ function messageOf(push: Push): object {
   };
 }
 
-function outcomeOf(
-  { ok, status, headers }: Response,
-  body: string
-): PushOutcome {
-  if (ok) return { result: 'sent' };
+function outcomeOf({ status, body, retryAfter }: GatewayAnswer): PushOutcome {
+  if (status === 200) return { result: 'sent' };
   if (status === 429 || status >= 500) {
     const afterMs =
-      retryAfterMs(headers.get('retry-after')) ??
+      retryAfterMs(retryAfter) ??
       (status === 429 ? millisecondsInMinute : undefined);
     return { result: 'retry', reason: `FCM ${status}`, afterMs };
   }

@@ -23,7 +23,7 @@ export interface PushGateway {
 export const ANSWER_WITHIN_MS = 10_000;
 
 /** Retry-After is a number of seconds or a date. */
-export function retryAfterMs(header?: string | null): number | undefined {
+export function retryAfterMs(header?: string): number | undefined {
   if (!header) return undefined;
   const waitMs = /^\d+$/.test(header)
     ? Number(header) * 1000

@@ -9,7 +9,8 @@ export interface PushSettings {
   fcm?: FcmSettings;
 }
 
-export const PUSHES_AT_ONCE = 200;
+/** FCM ends a connection that has more streams open. */
+export const PUSHES_AT_ONCE = 100;
 
 /** Sends through APNs or FCM. A platform with no settings gets in-app banners only. */
 export function phoneGateways({ apns, fcm }: PushSettings): PushGateway {

@@ -8,9 +8,9 @@ import { text } from 'node:stream/consumers';
 
 const KEEP_ALIVE_MS = 60_000;
 
-export interface ApnsAnswer {
+export interface GatewayAnswer {
   status: number;
-  reason: string;
+  body: string;
   retryAfter?: string;
 }
 
@@ -18,10 +18,10 @@ type Post = (
   headers: OutgoingHttpHeaders,
   payload: object,
   signal: AbortSignal
-) => Promise<ApnsAnswer>;
+) => Promise<GatewayAnswer>;
 
-/** One lasting HTTP/2 connection, as Apple asks, opened again when it ends. */
-export function apnsConnection(origin: string): Post {
+/** One HTTP/2 connection for all pushes to a gateway, opened again when it ends. */
+export function lastingConnection(origin: string): Post {
   let current: ClientHttp2Session | undefined;
 
   function open(): ClientHttp2Session {
@@ -46,11 +46,10 @@ export function apnsConnection(origin: string): Post {
         .once('response', (received) => (answer = received))
         .end(JSON.stringify(payload));
       const body = await text(stream);
-      if (!answer) throw new Error('APNs ended the request with no answer.');
+      if (!answer) throw new Error('The gateway gave no answer.');
 
-      const { reason = '' } = JSON.parse(body || '{}') as { reason?: string };
       const status = Number(answer[':status']);
-      return { status, reason, retryAfter: answer['retry-after'] };
+      return { status, body, retryAfter: answer['retry-after'] };
     } catch (error) {
       // It may have died silently. Its other requests can still finish.
       connection.close();
