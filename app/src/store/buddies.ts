@@ -14,6 +14,10 @@ import { services } from '../services';
 import { queryClient, refreshLists, usePagedQuery } from './queries';
 
 const CURRENT = ['buddies', 'current'] as const;
+/** Events this close together share one refresh. */
+const BURST_MS = 200;
+
+let refresh: ReturnType<typeof setTimeout> | undefined;
 
 export const chatIdOf = ({ chatId }: ChatSummary): string => chatId;
 
@@ -108,6 +112,8 @@ function reviseBuddy(
     });
   }
   // An answer that is on its way may be older than this event.
-  if (!after || queryClient.isFetching({ queryKey: CURRENT }))
-    void refreshLists('buddies');
+  if (!after || queryClient.isFetching({ queryKey: CURRENT })) {
+    clearTimeout(refresh);
+    refresh = setTimeout(() => refreshLists('buddies'), BURST_MS);
+  }
 }
