@@ -2,8 +2,9 @@ import { isRefusal, type Login } from '@repfellow/contract';
 import { create } from 'zustand';
 
 import { services } from '../services';
-import { serverLink } from '../services/api/link';
+import { dropToken, serverLink } from '../services/api/link';
 import type { SavedLogin } from '../services/auth';
+import { hideToast } from '../services/toasts';
 import { closeAccountStores, openAccountStores } from './accountStore';
 import { rememberMe } from './me';
 import { dismissPrompt } from './prompts';
@@ -21,6 +22,7 @@ export const useLogin = create<LoginState>(() => ({
 }));
 
 let closeSavedAnswers: (() => void) | undefined;
+/** The member has asked to go. The socket may hear that they have before the call answers. */
 let parting = false;
 
 async function openAccount({ token, userId }: SavedLogin): Promise<void> {
@@ -42,6 +44,8 @@ export async function restoreLogin(): Promise<void> {
 }
 
 export async function enterAccount({ token, user }: Login): Promise<void> {
+  // A Retry that was offered to one account must not act for the next.
+  hideToast();
   const saved = { token, userId: user.id };
   await services().vault.write(saved);
   await openAccount(saved);
@@ -66,14 +70,13 @@ export async function leaveAccount({
 export async function partWithAccount(
   farewell: () => Promise<unknown>
 ): Promise<void> {
-  // The socket may hear of the end first, which must not pass for a 401.
+  const { token } = serverLink.getState();
   parting = true;
   try {
     await farewell();
-    await leaveAccount({ erase: true });
+    dropToken(token);
   } finally {
     parting = false;
-    leaveIfRejected();
   }
 }
 
@@ -88,10 +91,8 @@ export function signOut(): Promise<void> {
   );
 }
 
-/** After a 401 the queue stays, to resume when the same member signs in. */
-function leaveIfRejected(): void {
-  if (!parting && !serverLink.getState().token && useLogin.getState().userId)
-    void leaveAccount({ erase: false });
-}
-
-serverLink.subscribe(leaveIfRejected);
+// After a 401 the queue stays, to resume when the same member signs in.
+serverLink.subscribe(({ token }) => {
+  if (!token && useLogin.getState().userId)
+    void leaveAccount({ erase: parting });
+});
