@@ -4,13 +4,16 @@ import { callRoute } from '../../../dev/src/driver/http';
 import { signUpByMail } from '../../../dev/src/driver/signUp';
 import { startSmtp } from '../../../dev/src/driver/smtp';
 import { smtpMailer } from '../../src/adapters/mailer';
+import { createLog } from '../../src/log';
 import { testWorld } from '../support/world';
 import { newAddress, PASSWORD } from './support';
 
 const SENDER = 'Repfellow <hello@example.com>';
 const smtp = await startSmtp();
 const mailer = smtpMailer(smtp.url, SENDER);
-const world = await testWorld({ services: { mailer } });
+const logged = [];
+const log = createLog('error', { write: (line) => logged.push(line) });
+const world = await testWorld({ services: { mailer, log } });
 afterAll(() => smtp.stop());
 beforeEach(() => {
   smtp.mood = 'accepting';
@@ -30,7 +33,7 @@ test('a code that went out by SMTP finishes a sign-up', async () => {
   expect(mail.text).toContain('If this wasn’t you');
 });
 
-test('mail that is turned away gives a clear failure', async () => {
+test('mail that is turned away gives a clear failure, and logs the reason', async () => {
   smtp.mood = 'refusing';
   const response = await callRoute(world.url, undefined, 'signUp', {
     email: newAddress(),
@@ -38,6 +41,7 @@ test('mail that is turned away gives a clear failure', async () => {
   });
   expect(response.status).toBe(503);
   expect((await response.json()).message).toMatch(/couldn’t send the email/);
+  expect(logged.join()).toContain('Try again later');
 });
 
 test('the mailer gives up on a server that stays silent', async () => {
