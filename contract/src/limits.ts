@@ -13,7 +13,8 @@ export const LIMITS = {
   photos: 6,
   photoBytes: 2 * 1024 * 1024,
   photoEdge: 1600,
-  photoMegapixels: 13,
+  /** The server itself resizes a baseline JPEG of up to this size. */
+  cameraJpegEdge: 4096,
   cardPhotoBytes: 100_000,
 
   placeQuery: 100,

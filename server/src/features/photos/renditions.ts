@@ -15,7 +15,7 @@ const JPEG_OR_PNG = /^(ffd8ff|89504e470d0a1a0a)/;
 
 // A decoded picture is many times its file, so uploads take turns, and
 // libvips keeps none of them: no picture comes twice.
-const inTurn = pLimit(2);
+const inTurn = pLimit(1);
 sharp.cache(false);
 
 /** Checks an upload, and makes its three JPEGs: upright, and with no metadata. */
@@ -25,28 +25,12 @@ export async function makeRenditions(file: UploadedFile): Promise<Renditions> {
     throw Refusal.ofField('file', `“${file.name}” is not a JPEG or PNG photo.`);
 
   return inTurn(async () => {
-    const picture = await decode(file);
-    return {
-      full: await picture().jpeg({ quality: 82 }).toBuffer(),
-      card: await fitCard(picture),
-      // Where a tall picture is cut square, the face is near its top.
-      avatar: await picture()
-        .resize(AVATAR_EDGE, AVATAR_EDGE, { position: 'top' })
-        .jpeg()
-        .toBuffer(),
-    };
+    const full = await makeFull(file);
+    return { full, card: await makeCard(full), avatar: await makeAvatar(full) };
   });
 }
 
-function within(picture: Sharp, edge: number): Sharp {
-  return picture.resize(edge, edge, {
-    fit: 'inside',
-    withoutEnlargement: true,
-  });
-}
-
-/** Decodes once to bare pixels, from which each size is made. */
-async function decode({ name, bytes }: UploadedFile): Promise<() => Sharp> {
+async function makeFull({ name, bytes }: UploadedFile): Promise<Buffer> {
   const refuseAsDamaged = (): never => {
     throw Refusal.ofField(
       'file',
@@ -55,29 +39,48 @@ async function decode({ name, bytes }: UploadedFile): Promise<() => Sharp> {
   };
 
   const source = sharp(bytes, { autoOrient: true, limitInputPixels: false });
-  const { width, height } = await source.metadata().catch(refuseAsDamaged);
-  if (width * height > LIMITS.photoMegapixels * 1e6) {
+  const { width, height, format, isProgressive } = await source
+    .metadata()
+    .catch(refuseAsDamaged);
+  // Only a baseline JPEG, as cameras write, can be shrunk while it is read.
+  const longest =
+    format === 'jpeg' && !isProgressive
+      ? LIMITS.cameraJpegEdge
+      : LIMITS.photoEdge;
+  if (Math.max(width, height) > longest) {
     throw new Refusal(
       'too_large',
-      `“${name}” is ${width} × ${height} pixels. A photo can have at most ${LIMITS.photoMegapixels} megapixels.`
+      `“${name}” is ${width} × ${height} pixels. Resize it to ${LIMITS.photoEdge} on its long side.`
     );
   }
 
-  const { data, info } = await within(source, LIMITS.photoEdge)
+  // Optimised coding would hold the whole picture in memory a second time.
+  return within(source, LIMITS.photoEdge)
     .flatten({ background: 'white' })
-    .raw()
-    .toBuffer({ resolveWithObject: true })
+    .jpeg({ quality: 82, optimiseCoding: false })
+    .toBuffer()
     .catch(refuseAsDamaged);
-  return () => sharp(data, { raw: info });
 }
 
 /** A busy picture compresses badly, so it shrinks until it fits. */
-async function fitCard(
-  picture: () => Sharp,
-  edge = CARD_EDGE
-): Promise<Buffer> {
-  const card = await within(picture(), edge).jpeg({ quality: 70 }).toBuffer();
+async function makeCard(full: Buffer, edge = CARD_EDGE): Promise<Buffer> {
+  const card = await within(sharp(full), edge).jpeg({ quality: 70 }).toBuffer();
   return card.length <= LIMITS.cardPhotoBytes
     ? card
-    : fitCard(picture, Math.floor(edge * 0.8));
+    : makeCard(full, Math.floor(edge * 0.8));
+}
+
+/** Where a tall picture is cut square, the face is near its top. */
+function makeAvatar(full: Buffer): Promise<Buffer> {
+  return sharp(full)
+    .resize(AVATAR_EDGE, AVATAR_EDGE, { position: 'top' })
+    .jpeg()
+    .toBuffer();
+}
+
+function within(picture: Sharp, edge: number): Sharp {
+  return picture.resize(edge, edge, {
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
 }

@@ -36,7 +36,7 @@ export function editOwnProfile<Result>(
     );
     tx.afterCommit(() => {
       tx.live.changed([member.id], 'me', 'members');
-      tx.live.changed(buddyIds, 'buddies', 'members', 'chats', 'sessions');
+      tx.live.changed(buddyIds, 'buddies', 'members', 'sessions');
     });
     return edit(tx, member);
   });

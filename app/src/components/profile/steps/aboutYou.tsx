@@ -61,7 +61,6 @@ function Fields({ control }: FieldsProps): ReactElement {
         placeholder="YYYY"
         hint={`Repfellow is for people aged ${LIMITS.age.min} or older.`}
         inputMode="numeric"
-        autoComplete="birthdate-year"
       />
       <AdultTick control={control} />
       <CityField
