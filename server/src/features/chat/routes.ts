@@ -1,7 +1,7 @@
 import type { Feature } from '../../feature';
 import { readHistory } from './history';
 import { sendText } from './send';
-import { markRead, showTyping } from './signals';
+import { advanceReadMark, showTyping } from './signals';
 import { getChat, listChats } from './summaries';
 
 export const chat: Feature = {
@@ -10,5 +10,5 @@ export const chat: Feature = {
     getChat,
     listMessages: readHistory,
   },
-  events: { message: sendText, typing: showTyping, read: markRead },
+  events: { message: sendText, typing: showTyping, read: advanceReadMark },
 };

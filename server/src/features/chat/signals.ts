@@ -15,7 +15,7 @@ export async function showTyping(
 }
 
 /** Marks this message and all before it as read. A mark never moves back. */
-export async function markRead(
+export async function advanceReadMark(
   ctx: Context,
   userId: string,
   { chatId, messageId }: ClientPayload<'read'>
