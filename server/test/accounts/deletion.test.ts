@@ -8,7 +8,7 @@ import {
   confirmedSession,
   fileReport,
   outcomes,
-  register,
+  signedUp,
   watchPushes,
 } from './support';
 
@@ -101,7 +101,7 @@ test('the address can sign up again, as someone new', async () => {
   await kim.api.deleteAccount();
   await expectRefusal(world.guest.signIn(kim.credentials), 'unauthenticated');
 
-  const again = await register(world, kim.credentials.email);
+  const again = await signedUp(world, kim.credentials.email);
   expect(again.id).not.toBe(kim.id);
   expect(await again.api.getMe()).toMatchObject({
     role: 'member',

@@ -7,7 +7,7 @@ import {
   otherCode,
   outcomes,
   PASSWORD,
-  register,
+  signedUp,
 } from './support';
 
 const world = await testWorld();
@@ -19,7 +19,7 @@ async function begin(email = newAddress(), password = PASSWORD) {
 }
 
 test('case 1: an address is one account, however it is cased or spaced', async () => {
-  const kim = await register(world, 'Kim.Lee@Example.com ');
+  const kim = await signedUp(world, 'Kim.Lee@Example.com ');
   const { user } = await guest.signIn({
     email: 'kim.lee@example.com',
     password: PASSWORD,
@@ -87,7 +87,7 @@ test('of 20 guesses at the same moment, five are compared and the code is then d
 });
 
 test('signing up with a taken address answers as with a free one, and changes nothing', async () => {
-  const kim = await register(world);
+  const kim = await signedUp(world);
   const taken = await begin(kim.email, 'a stranger’s password');
   const free = await begin();
   const guess = ({ ticket }) =>
@@ -143,7 +143,7 @@ test('a password is the same whichever way a keyboard writes its accents', async
 });
 
 test('the database holds no password, code, ticket or token', async () => {
-  const { token } = await register(world);
+  const { token } = await signedUp(world);
   const { ticket, code } = await begin();
   const rows = await Promise.all(
     ['passwords', 'mailed_codes', 'login_tokens'].map((table) =>

@@ -9,7 +9,7 @@ export const newAddress = () => `${randomUUID()}@example.com`;
 
 export const otherCode = (code) => (code === '000000' ? '000001' : '000000');
 
-export async function register(world, email = newAddress()) {
+export async function signedUp(world, email = newAddress()) {
   const credentials = { email, password: PASSWORD };
   return {
     email,
