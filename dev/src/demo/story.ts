@@ -87,7 +87,7 @@ export async function playStory(
   }
 
   for (const [step, [day, hour, name, workoutType]] of HISTORY.entries()) {
-    await server.setClock(addHours(at(day, hour), -3));
+    await server.setClock(at(day - 1, 21));
     const session = await cast(name).api.confirmSession(
       await propose(sam, name, at(day, hour), { workoutType })
     );
