@@ -13,6 +13,16 @@ export function mailedCode({ mailbox }: World, email: string): string {
   return mailbox.sentTo(email)[0]?.text.match(/\b\d{6}\b/)?.[0] ?? '';
 }
 
+export async function addPassword(
+  { ctx }: World,
+  userId: string
+): Promise<void> {
+  await ctx.db.insert(PasswordRow, {
+    userId,
+    hash: await hashPassword(PASSWORD),
+  });
+}
+
 /** A member with a finished profile who can also sign in. */
 export async function addAccount(
   world: World,
@@ -20,10 +30,7 @@ export async function addAccount(
 ): Promise<Member & { credentials: RouteInput<'signIn'> }> {
   const email = traits.email ?? `${randomUUID()}@example.com`;
   const member = await world.member({ ...traits, email });
-  await world.ctx.db.insert(PasswordRow, {
-    userId: member.id,
-    hash: await hashPassword(PASSWORD),
-  });
+  await addPassword(world, member.id);
   return { ...member, credentials: { email, password: PASSWORD } };
 }
 

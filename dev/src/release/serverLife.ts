@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
-import pg from 'pg';
 
 import { drawPortrait } from '../demo/portraits';
 import { CITIES } from '../driver/fixtures';
@@ -14,6 +13,7 @@ import { signUpByMail } from '../driver/signUp';
 import { startSmtp } from '../driver/smtp';
 import { withClient } from '../server/database';
 import { createEmptyDatabase } from '../server/scratchDatabase';
+import { tableDigests } from '../server/tableDigests';
 
 const KIM = { email: 'kim@example.com', password: 'three sets of five' };
 
@@ -72,8 +72,8 @@ export async function checkServerLife(checkout: string): Promise<void> {
       dump,
     ]);
     assert.deepEqual(
-      await tableDigests(restored.url),
-      await tableDigests(live.url)
+      await withClient(restored.url, tableDigests),
+      await withClient(live.url, tableDigests)
     );
 
     const { url } = await serve(restored.url);
@@ -91,21 +91,4 @@ export async function checkServerLife(checkout: string): Promise<void> {
     await Promise.all(servers.map((server) => server.stop()));
     await Promise.all([smtp.stop(), live.drop(), restored.drop()]);
   }
-}
-
-function tableDigests(url: string): Promise<Record<string, unknown>> {
-  return withClient(url, async (client) => {
-    const digests: Record<string, unknown> = {};
-    const tables = await client.query<{ name: string }>(
-      "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'"
-    );
-    for (const { name } of tables.rows) {
-      digests[name] = (
-        await client.query(
-          `SELECT count(*), sum(hashtext(t::text)) FROM ${pg.escapeIdentifier(name)} t`
-        )
-      ).rows;
-    }
-    return digests;
-  });
 }

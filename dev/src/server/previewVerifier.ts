@@ -2,7 +2,7 @@ import type { IdentityVerifier } from '@repfellow/server/adapters/identityVerifi
 import { hashSecret } from '@repfellow/server/features/accounts/tokens';
 import { addHours } from 'date-fns';
 
-const PREVIEW_TOKEN = /^preview ([a-z.]{1,64}@example\.com) ([\w-]+)$/;
+const PREVIEW_TOKEN = /^preview ([a-z\d.-]{1,64}@example\.com) ([\w-]+)$/;
 
 /** Believes what the browser preview sends in place of Apple's or Google's token. */
 export const previewVerifier: IdentityVerifier = {
