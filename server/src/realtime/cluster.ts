@@ -6,6 +6,8 @@ import type { Server } from 'socket.io';
 
 /** The adapter listens again within three seconds of the database's return. */
 const RELISTEN_MS = 3500;
+/** The most that a NOTIFY holds. The adapter's default is one byte more. */
+const NOTIFY_BYTES = 7999;
 
 /** Joins the other servers on this database. Call what it returns after closing `io`. */
 export function joinCluster(
@@ -49,7 +51,9 @@ export function joinCluster(
         void reconnectApps();
       });
     });
-  io.adapter(createAdapter(pool, { errorHandler }));
+  io.adapter(
+    createAdapter(pool, { errorHandler, payloadThreshold: NOTIFY_BYTES })
+  );
 
   return () => pool.end();
 }

@@ -33,15 +33,18 @@ export function liveOver(io: Server): Live {
     // To Socket.IO, an empty list of rooms means everyone.
     if (delivery[0].length === 0) return;
     deliverHere(delivery);
-    if (unrelayed.push(delivery) === 1) {
-      setTimeout(
-        () => io.serverSideEmit('deliveries', unrelayed.splice(0)),
-        RELAY_EVERY_MS
-      );
-    }
+    if (unrelayed.push(delivery) === 1) setTimeout(relay, RELAY_EVERY_MS);
   }
 
-  io.on('deliveries', (batch: Delivery[]) => batch.forEach(deliverHere));
+  // As JSON text, since the adapter's encoding of a large batch turns each
+  // absent field into a null, which the contract refuses.
+  function relay(): void {
+    io.serverSideEmit('deliveries', JSON.stringify(unrelayed.splice(0)));
+  }
+
+  io.on('deliveries', (batch: string) =>
+    (JSON.parse(batch) as Delivery[]).forEach(deliverHere)
+  );
 
   return {
     send: deliver,
