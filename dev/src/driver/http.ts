@@ -9,13 +9,13 @@ import {
   toHttpRequest,
 } from '@repfellow/contract';
 
-/** Calls a route and gives the raw answer. For a multipart route, `file` is a Blob or File. */
-export function callRoute(
+/** For a multipart route, `file` is a Blob or File. */
+export function requestFor(
   serverUrl: string,
   token: string | undefined,
   name: RouteName,
   input: RawInput = {}
-): Promise<Response> {
+): Request {
   const route = routeOf(name);
   const { url, body } = toHttpRequest(route, input);
   const headers = new Headers(
@@ -23,11 +23,18 @@ export function callRoute(
   );
   if (body && !route.multipart) headers.set('content-type', 'application/json');
 
-  return fetch(serverUrl + url, {
+  return new Request(serverUrl + url, {
     method: route.method,
     headers,
     body: body && (route.multipart ? toForm(body) : JSON.stringify(body)),
   });
+}
+
+/** Calls a route and gives the raw answer. */
+export function callRoute(
+  ...call: Parameters<typeof requestFor>
+): Promise<Response> {
+  return fetch(requestFor(...call));
 }
 
 function toForm(fields: RawInput): FormData {
