@@ -19,8 +19,13 @@ export function connectDatabase(url: string): Promise<DataSource> {
     installExtensions: false,
     applicationName: 'repfellow',
     connectTimeoutMS: 10_000,
-    // Compiling a query takes longer than any of ours runs.
-    extra: { options: '-c jit=off' },
+    extra: {
+      // Compiling a query takes longer than any of ours runs.
+      options: '-c jit=off',
+      // Nobody listens while a connection passes from the pool to TypeORM, so a
+      // cut just then would end the process. Its next query reports the failure.
+      onConnect: (client: pg.Client) => client.on('error', () => {}),
+    },
   })
     .initialize()
     .catch(({ message, code }: NodeJS.ErrnoException) => {
