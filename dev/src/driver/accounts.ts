@@ -3,13 +3,17 @@ import type { RouteInput } from '@repfellow/contract';
 import { PasswordRow } from '@repfellow/server/db/entities';
 import { hashPassword } from '@repfellow/server/features/accounts/passwords';
 
+import type { Mailbox } from '../server/recorders';
 import type { Member, MemberTraits } from './fixtures';
 import type { World } from './world';
 
 export const PASSWORD = 'squat rack at seven';
 
 /** The code in the newest mail to an address; empty if it has none. */
-export function mailedCode({ mailbox }: World, email: string): string {
+export function mailedCode(
+  { mailbox }: { mailbox: Pick<Mailbox, 'sentTo'> },
+  email: string
+): string {
   return mailbox.sentTo(email)[0]?.text.match(/\b\d{6}\b/)?.[0] ?? '';
 }
 
