@@ -34,10 +34,6 @@ const press = (name) =>
 
 function phoneWithPush() {
   const phone = testPhone();
-  Object.assign(phone.server.answers, {
-    registerDevice: () => ({}),
-    unregisterDevice: () => ({}),
-  });
   return {
     ...phone,
     hear: (notice) => act(async () => phone.chat.emit('notice', notice)),
