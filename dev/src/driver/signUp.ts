@@ -1,6 +1,7 @@
 import type { RouteInput } from '@repfellow/contract';
 
 import type { Mailbox } from '../server/recorders';
+import { mailedCode } from './accounts';
 import type { Member } from './fixtures';
 import { httpDriver } from './http';
 
@@ -12,8 +13,7 @@ export async function signUpByMail(
 ): Promise<Omit<Member, 'displayName'>> {
   const guest = httpDriver(serverUrl);
   const { ticket } = await guest.signUp(credentials);
-  const code =
-    mailbox.sentTo(credentials.email)[0]?.text.match(/\b\d{6}\b/)?.[0] ?? '';
+  const code = mailedCode({ mailbox }, credentials.email);
   const { token, user } = await guest.verifySignUp({ ticket, code });
   return { id: user.id, token, api: httpDriver(serverUrl, token) };
 }

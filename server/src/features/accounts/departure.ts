@@ -1,8 +1,7 @@
 // What deletion and suspension have in common.
 import type { Action } from '../../context';
-import { BuddyRow, type UserRow } from '../../db/entities';
-import { otherOf } from '../../db/pair';
-import { announceToBuddies } from '../buddies/links';
+import { type UserRow } from '../../db/entities';
+import { announceToBuddies, buddiesOf } from '../buddies/links';
 import { withdrawNoticesOf } from '../notifications/outbox';
 import { lockMembers } from '../profiles/members';
 import { withdrawRequestsOf } from '../requests/answer';
@@ -14,13 +13,10 @@ export async function lockWithBuddies(
   tx: Action,
   userId: string
 ): Promise<UserRow> {
-  const links = await tx.db.findBy(BuddyRow, [
-    { firstId: userId },
-    { secondId: userId },
-  ]);
+  const buddies = await buddiesOf(tx, userId);
   const [member] = await lockMembers(tx, [
     userId,
-    ...links.map((link) => otherOf(link, userId)),
+    ...buddies.map((buddy) => buddy.userId),
   ]);
   return member;
 }

@@ -8,6 +8,7 @@ import {
 
 import type { Context } from '../../context';
 import { PasswordRow, UserRow } from '../../db/entities';
+import { insertNew } from '../../db/insertNew';
 import { mailCode, redeemCode } from './codes';
 import { hashPassword } from './passwords';
 import { admit } from './signIn';
@@ -22,14 +23,8 @@ export async function createAccount(
 ): Promise<string | null> {
   const id = randomUUID();
   const now = ctx.clock.now();
-  const inserted = await ctx.db
-    .createQueryBuilder()
-    .insert()
-    .into(UserRow)
-    .values({ id, email, createdAt: now, lastActiveAt: now })
-    .orIgnore()
-    .execute();
-  if (inserted.raw.length === 0) return null;
+  const account = { id, email, createdAt: now, lastActiveAt: now };
+  if (!(await insertNew(ctx.db, UserRow, account))) return null;
 
   if (passwordHash)
     await ctx.db.insert(PasswordRow, { userId: id, hash: passwordHash });

@@ -15,14 +15,26 @@ function linksOf(
     : [{ firstId: userId }, { secondId: userId }];
 }
 
+export async function buddiesOf(
+  tx: Action,
+  userId: string,
+  otherId?: string
+): Promise<{ userId: string; chatId: string }[]> {
+  const found = await tx.db.findBy(BuddyRow, linksOf(userId, otherId));
+  return found.map((link) => ({
+    userId: otherOf(link, userId),
+    chatId: link.chatId,
+  }));
+}
+
 /** Has the member's and their buddies' open apps fetch all that a link affects. */
 export async function announceToBuddies(
   tx: Action,
   userId: string,
   otherId?: string
 ): Promise<void> {
-  const links = await tx.db.findBy(BuddyRow, linksOf(userId, otherId));
-  const members = [userId, ...links.map((link) => otherOf(link, userId))];
+  const buddies = await buddiesOf(tx, userId, otherId);
+  const members = [userId, ...buddies.map((buddy) => buddy.userId)];
   tx.afterCommit(() => tx.live.changed(members, 'buddies', 'chats', 'members'));
 }
 

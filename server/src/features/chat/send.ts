@@ -1,8 +1,13 @@
-import { type ClientPayload, type Message, Refusal } from '@repfellow/contract';
+import {
+  type ClientPayload,
+  type Message,
+  type Refusal,
+} from '@repfellow/contract';
 import { Any } from 'typeorm';
 
 import { type Action, type Context, transact } from '../../context';
 import { MessageRow } from '../../db/entities';
+import { idTaken } from '../../db/insertNew';
 import { notify, type QueuedNotice } from '../notifications/outbox';
 import { chatClosed, chatNotFound, findSeats } from './access';
 import { appendMessages, type MessageDraft } from './append';
@@ -50,7 +55,7 @@ async function storeTexts(
     const seat = seatOf(typed);
     if (!seat) return chatNotFound();
     if (senderOf.get(id) === userId) return undefined;
-    if (senderOf.has(id)) return Refusal.ofField('id', 'This id is taken.');
+    if (senderOf.has(id)) return idTaken();
     if (!seat.open) return chatClosed();
 
     senderOf.set(id, userId);

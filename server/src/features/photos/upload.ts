@@ -3,6 +3,7 @@ import { LIMITS, type ParsedInput, Refusal } from '@repfellow/contract';
 
 import type { Action } from '../../context';
 import { PhotoRow } from '../../db/entities';
+import { idTaken, insertNew } from '../../db/insertNew';
 import type { MemberContext } from '../../feature';
 import { editOwnProfile } from '../profiles/edit';
 import { discardPhotos, photoNotFound, settleMainPhoto } from './album';
@@ -27,7 +28,7 @@ export async function uploadPhoto(
     const position = await makeRoom(tx, album, upload);
     const photo = { id, userId: member.id, kind, position, createdAt: tx.now };
     // The row claims the id first, so nobody's files can be written over.
-    await claim(tx, photo);
+    if (!(await insertNew(tx.db, PhotoRow, photo))) throw idTaken();
     await settleMainPhoto(tx, member);
     await storeFiles(tx, id, renditions);
     return photo;
@@ -56,17 +57,4 @@ async function makeRoom(
     );
   }
   return Math.max(-1, ...album.map((photo) => photo.position)) + 1;
-}
-
-async function claim(tx: Action, photo: PhotoRow): Promise<void> {
-  const { raw } = await tx.db
-    .createQueryBuilder()
-    .insert()
-    .into(PhotoRow)
-    .values(photo)
-    .orIgnore()
-    .returning('id')
-    .execute();
-  if (raw.length === 0)
-    throw Refusal.ofField('id', 'This id is already taken.');
 }

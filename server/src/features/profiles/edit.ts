@@ -1,24 +1,10 @@
 import { Refusal } from '@repfellow/contract';
 
-import { type Action, type Context, transact } from '../../context';
-import { BuddyRow, UserRow } from '../../db/entities';
-import { otherOf } from '../../db/pair';
+import { type Action, transact } from '../../context';
+import { UserRow } from '../../db/entities';
 import type { MemberContext } from '../../feature';
+import { buddiesOf } from '../buddies/links';
 import { lockMembers } from './members';
-
-export async function buddiesOf(
-  ctx: Context,
-  memberId: string
-): Promise<{ userId: string; chatId: string }[]> {
-  const links = await ctx.db.findBy(BuddyRow, [
-    { firstId: memberId },
-    { secondId: memberId },
-  ]);
-  return links.map((link) => ({
-    userId: otherOf(link, memberId),
-    chatId: link.chatId,
-  }));
-}
 
 /** A transaction on the caller's own profile. Their other phones and their buddies' open lists follow it. */
 export function editOwnProfile<Result>(

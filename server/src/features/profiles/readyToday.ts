@@ -2,8 +2,9 @@ import type { Action } from '../../context';
 import type { UserRow } from '../../db/entities';
 import type { MemberContext } from '../../feature';
 import { endOfLocalDay } from '../../localTime';
+import { buddiesOf } from '../buddies/links';
 import { notify } from '../notifications/outbox';
-import { buddiesOf, editOwnProfile, updateMember } from './edit';
+import { editOwnProfile, updateMember } from './edit';
 
 export function setReadyToday(
   ctx: MemberContext,

@@ -8,6 +8,7 @@ import { MoreThan, MoreThanOrEqual } from 'typeorm';
 
 import { type Action, type Context, transact } from '../../context';
 import { RequestRow, type UserRow } from '../../db/entities';
+import { idTaken, insertNew } from '../../db/insertNew';
 import { pairKey } from '../../db/pair';
 import type { MemberContext } from '../../feature';
 import { endOfLocalDay } from '../../localTime';
@@ -79,15 +80,7 @@ function draftRequest(
 }
 
 async function store(tx: Action, request: RequestRow): Promise<void> {
-  const { raw } = await tx.db
-    .createQueryBuilder()
-    .insert()
-    .into(RequestRow)
-    .values(request)
-    .orIgnore()
-    .returning('id')
-    .execute();
-  if (raw.length === 0) throw Refusal.ofField('id', 'This id is taken.');
+  if (!(await insertNew(tx.db, RequestRow, request))) throw idTaken();
 }
 
 /** Meeting the other side's request is an accept, so it doesn't count toward the day's limit. */

@@ -2,6 +2,7 @@ import { LIMITS, type ParsedInput, Refusal } from '@repfellow/contract';
 
 import { type Context, transact } from '../../context';
 import { ReportRow } from '../../db/entities';
+import { idTaken, insertNew } from '../../db/insertNew';
 import { pairOf } from '../../db/pair';
 import type { MemberContext } from '../../feature';
 import { holdsInviteCode } from '../discover/invites';
@@ -27,22 +28,14 @@ export async function report(
     await requireEncounter(tx, reporter, targetId, { invited });
 
     const earlier = await openReportersOf(tx, targetId);
-    const inserted = await tx.db
-      .createQueryBuilder()
-      .insert()
-      .into(ReportRow)
-      .values({
-        ...input,
-        reporterId,
-        messages: await lastMessages(tx, pairOf(reporterId, targetId)),
-        status: 'open',
-        createdAt: tx.now,
-      })
-      .orIgnore()
-      .returning('id')
-      .execute();
-    if (inserted.raw.length === 0)
-      throw Refusal.ofField('id', 'This id is already in use.');
+    const inserted = await insertNew(tx.db, ReportRow, {
+      ...input,
+      reporterId,
+      messages: await lastMessages(tx, pairOf(reporterId, targetId)),
+      status: 'open',
+      createdAt: tx.now,
+    });
+    if (!inserted) throw idTaken();
 
     // Once a moderator has restored a profile, the same members can't hide it again.
     const tipsOver =

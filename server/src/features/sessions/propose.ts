@@ -3,6 +3,7 @@ import { type ParsedInput, Refusal, startProblem } from '@repfellow/contract';
 
 import type { Action } from '../../context';
 import { SessionRow } from '../../db/entities';
+import { idTaken } from '../../db/insertNew';
 import { appendMessage } from '../chat/append';
 import { notify } from '../notifications/outbox';
 import { findGym } from '../places/lookup';
@@ -25,7 +26,7 @@ export async function proposeSession(
   ]);
   const made = await tx.db.findOneBy(SessionRow, { id: plan.id });
   if (made?.authorId === memberId) return made;
-  if (made) throw Refusal.ofField('id', 'This id is taken.');
+  if (made) throw idTaken();
 
   const partnerId = await requireBuddy(tx, memberId, plan.chatId);
   const [me, partner] = await lockMembers(tx, [memberId, partnerId]);
