@@ -11,11 +11,7 @@ export const PASSWORD = 'squat rack at seven';
 
 /** The code in the newest mail to an address; empty if it has none. */
 export function mailedCode(
-<<<<<<< Updated upstream
   { mailbox }: { mailbox: Pick<Mailbox, 'sentTo'> },
-=======
-  { mailbox }: { mailbox: Pick<World['mailbox'], 'sentTo'> },
->>>>>>> Stashed changes
   email: string
 ): string {
   return mailbox.sentTo(email)[0]?.text.match(/\b\d{6}\b/)?.[0] ?? '';
