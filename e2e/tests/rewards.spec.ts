@@ -53,10 +53,23 @@ test('balance, badges and history follow completed sessions live', async ({
   await expect(shown(page, '150 more to your next badge')).toBeVisible();
   await expect(badge(page, '50 points: Earned')).toBeVisible();
   await expect(badge(page, '200 points: Locked')).toBeVisible();
-  await expect(shown(page, / with Ben$|in one week$/)).toHaveText([
-    'Three in one week',
-    'Legs with Ben',
-    'Pull with Ben',
-    'Push with Ben',
-  ]);
+
+  // The list reuses its rows, so their order in the page isn't the one on screen.
+  const fromTheTop = () =>
+    shown(page, / with Ben$|in one week$/).evaluateAll((rows) =>
+      rows
+        .sort(
+          (a, b) =>
+            a.getBoundingClientRect().top - b.getBoundingClientRect().top
+        )
+        .map((row) => row.textContent)
+    );
+  await expect
+    .poll(fromTheTop)
+    .toEqual([
+      'Three in one week',
+      'Legs with Ben',
+      'Pull with Ben',
+      'Push with Ben',
+    ]);
 });
