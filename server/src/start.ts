@@ -16,7 +16,8 @@ import { contractRouter } from './http/router';
 import type { Throttle } from './http/throttle';
 import { jobRunner } from './jobs';
 import { joinCluster } from './realtime/cluster';
-import { liveOver, RELAY_EVERY_MS } from './realtime/live';
+import { liveOver } from './realtime/live';
+import { RELAY_EVERY_MS } from './realtime/relay';
 import { serveSockets } from './realtime/sockets';
 
 export interface StartOptions {

@@ -57,7 +57,7 @@ test('a message, its banner, typing and the read mark cross over', async () => {
     .toMatchObject([{ userId: ben.id, messageId: message.id }]);
 });
 
-test('a burst from both sides reaches both once, numbered without a gap', async () => {
+test('a burst from both sides is numbered without a gap, and reaches both once', async () => {
   const { chatId, anaPhone, benPhone } = await buddiesApart();
   const [hers, his] = await Promise.all(
     [anaPhone, benPhone].map((phone) =>
@@ -70,6 +70,16 @@ test('a burst from both sides reaches both once, numbered without a gap', async 
   expect(all.map(({ seq }) => seq)).toEqual(times(120, (n) => n + 1));
   for (const phone of [anaPhone, benPhone])
     await expect.poll(() => bySeq(phone.received('message'))).toEqual(all);
+});
+
+test('a burst of long and short messages arrives in the order sent', async () => {
+  const { chatId, anaPhone, benPhone } = await buddiesApart();
+  const sent = await Promise.all(
+    times(60, (n) =>
+      anaPhone.say(chatId, '💪'.repeat(n % 3 ? 1 : LIMITS.message))
+    )
+  );
+  await expect.poll(() => benPhone.received('message')).toEqual(sent);
 });
 
 test('a message sent to both servers at once is stored once', async () => {

@@ -1,6 +1,8 @@
 import type { ListName, ServerEvent, ServerPayload } from '@repfellow/contract';
 import type { Server } from 'socket.io';
 
+import { relayOver } from './relay';
+
 /** Reaches members' open apps, on whichever server they are connected. */
 export interface Live {
   send<Event extends ServerEvent>(
@@ -17,34 +19,21 @@ export interface Live {
 /** An event for these rooms. Without one, their sockets are closed. */
 type Delivery = [rooms: string[], event?: ServerEvent, payload?: unknown];
 
-export const RELAY_EVERY_MS = 10;
-
 export function liveOver(io: Server): Live {
-  const unrelayed: Delivery[] = [];
+  const relay = relayOver(io, deliverHere);
 
   function deliverHere([rooms, event, payload]: Delivery): void {
     if (event) io.local.to(rooms).emit(event, payload);
     else io.local.in(rooms).disconnectSockets(true);
   }
 
-  // The adapter's own broadcast costs a NOTIFY for each event, and holds local
-  // sockets back until that is through. So other servers hear in batches.
+  // The adapter's own broadcast holds local sockets back until its NOTIFY is through.
   function deliver(...delivery: Delivery): void {
     // To Socket.IO, an empty list of rooms means everyone.
     if (delivery[0].length === 0) return;
     deliverHere(delivery);
-    if (unrelayed.push(delivery) === 1) setTimeout(relay, RELAY_EVERY_MS);
+    relay(delivery);
   }
-
-  // As JSON text, since the adapter's encoding of a large batch turns each
-  // absent field into a null, which the contract refuses.
-  function relay(): void {
-    io.serverSideEmit('deliveries', JSON.stringify(unrelayed.splice(0)));
-  }
-
-  io.on('deliveries', (batch: string) =>
-    (JSON.parse(batch) as Delivery[]).forEach(deliverHere)
-  );
 
   return {
     send: deliver,
