@@ -20,6 +20,9 @@ import { liveOver } from './realtime/live';
 import { RELAY_EVERY_MS } from './realtime/relay';
 import { serveSockets } from './realtime/sockets';
 
+/** Longer than a load balancer's usual minute, so that it never reuses a connection as we close it. */
+const KEEP_ALIVE_MS = 75_000;
+
 export interface StartOptions {
   databaseUrl: string;
   host: string;
@@ -43,7 +46,7 @@ export interface RunningServer {
 export async function start(options: StartOptions): Promise<RunningServer> {
   const dataSource = await connectDatabase(options.databaseUrl);
   const app = express();
-  const http = createServer(app);
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   const io = new Server(http, {
     transports: ['websocket'],
     serveClient: false,
@@ -83,7 +86,10 @@ export async function start(options: StartOptions): Promise<RunningServer> {
   );
 
   async function stop(): Promise<void> {
+    // A connection that is busy now would otherwise be kept alive, and go on taking calls.
+    const sweep = setInterval(() => http.closeIdleConnections(), 10);
     await io.close();
+    clearInterval(sweep);
     await jobs.stop();
     await sleep(RELAY_EVERY_MS);
     await leaveCluster();

@@ -1,11 +1,9 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import type { EventEmitter } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Server } from 'socket.io';
 
-/** The adapter listens again within three seconds of the database's return. */
-const RELISTEN_MS = 3500;
 /** The most that a NOTIFY holds. The adapter's default is one byte more. */
 const NOTIFY_BYTES = 7999;
 
@@ -24,19 +22,12 @@ export function joinCluster(
   const errorHandler = (err: Error): void =>
     log.warn({ err }, 'relay between servers failed');
   const held = new Set<pg.PoolClient>();
+  let wasCut = false;
 
-  // Other servers' events were lost meanwhile. An app that reconnects is
-  // signed in afresh and fetches what it missed.
-  async function reconnectApps(): Promise<void> {
-    const databaseIsBack = await pool.query('SELECT 1').then(
-      () => true,
-      () => false
-    );
-    await sleep(RELISTEN_MS, undefined, { ref: false });
-    if (pool.ending) return;
-    if (databaseIsBack)
-      io.sockets.sockets.forEach((socket) => socket.conn.close());
-    else void reconnectApps();
+  // Other servers' events were lost until the adapter listens again. An app
+  // that reconnects then is signed in afresh and fetches what it missed.
+  function reconnectApps(): void {
+    io.sockets.sockets.forEach((socket) => socket.conn.close());
   }
 
   pool
@@ -48,7 +39,11 @@ export function joinCluster(
       client.on('error', errorHandler).on('end', () => {
         if (!held.has(client)) return;
         client.release(true);
-        void reconnectApps();
+        wasCut = true;
+      });
+      (client as EventEmitter).on('newListener', (event) => {
+        if (event === 'notification' && wasCut)
+          client.once('drain', reconnectApps);
       });
     });
   io.adapter(
