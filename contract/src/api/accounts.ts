@@ -9,12 +9,15 @@ import type { RouteTable } from './route';
 export const PROVIDER_NAMES = { apple: 'Apple', google: 'Google' } as const;
 
 const BAD_EMAIL = 'Enter an email address, like kim@example.com.';
+// Zod's own pattern refuses an & or =, and a top-level domain such as xn--p1ai.
+const ADDRESS =
+  /^[\w&'+=-]+(\.[\w&'+=-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
 const email = z
   .string(BAD_EMAIL)
   .trim()
   .toLowerCase()
   .max(254, BAD_EMAIL)
-  .pipe(z.email(BAD_EMAIL));
+  .pipe(z.email({ pattern: ADDRESS, error: BAD_EMAIL }));
 
 const password = storableString()
   .refine(

@@ -34,6 +34,7 @@ export interface DevServer extends RunningServer, DevControls {
 
 const noThrottle = (): Throttle => ({
   count: async () => {},
+  refund: async () => {},
   countEvent: async () => {},
 });
 

@@ -24,6 +24,8 @@ export interface Throttle {
     name: RateLimitName,
     by: { account?: string; address?: string }
   ): Promise<void>;
+  /** Gives an account back a use that failed through no fault of its own. */
+  refund(name: RateLimitName, account: string): Promise<void>;
   /** Counts in this server's memory, so that it costs no query. */
   countEvent(event: ClientEvent, userId: string): Promise<void>;
 }
@@ -34,7 +36,8 @@ export function databaseThrottle(dataSource: DataSource): Throttle {
   async function countStored(
     name: RateLimitName,
     scope: 'perAccount' | 'perAddress',
-    key: string | undefined
+    key: string | undefined,
+    change: typeof consume = consume
   ): Promise<void> {
     const limit: RateLimit = RATE_LIMITS[name];
     const points = limit[scope];
@@ -51,7 +54,7 @@ export function databaseThrottle(dataSource: DataSource): Throttle {
       duration: limit.minutes * 60,
     }));
     // Hashed, so that the table holds no email or network address.
-    await consume(limiter, createHash('sha256').update(key).digest('hex'));
+    await change(limiter, createHash('sha256').update(key).digest('hex'));
   }
 
   return {
@@ -59,6 +62,10 @@ export function databaseThrottle(dataSource: DataSource): Throttle {
       await countStored(name, 'perAddress', address && networkOf(address));
       await countStored(name, 'perAccount', account);
     },
+    refund: (name, account) =>
+      countStored(name, 'perAccount', account, async (limiter, key) => {
+        await limiter.reward(key);
+      }),
     countEvent: (event, userId) =>
       consume(
         (limiters[event] ??= new RateLimiterMemory({

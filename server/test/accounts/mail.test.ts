@@ -1,3 +1,4 @@
+import { RATE_LIMITS } from '@repfellow/contract';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 
 import { callRoute } from '../../../dev/src/driver/http';
@@ -13,7 +14,7 @@ const smtp = await startSmtp();
 const mailer = smtpMailer(smtp.url, SENDER);
 const logged = [];
 const log = createLog('error', { write: (line) => logged.push(line) });
-const world = await testWorld({ services: { mailer, log } });
+const world = await testWorld({ rateLimits: true, services: { mailer, log } });
 afterAll(() => smtp.stop());
 beforeEach(() => {
   smtp.mood = 'accepting';
@@ -21,7 +22,7 @@ beforeEach(() => {
 });
 
 test('a code that went out by SMTP finishes a sign-up', async () => {
-  const email = "kim.o'neill+gym@example.com";
+  const email = "kim.o'neill+r&d@example.com";
   const kim = await signUpByMail(world.url, smtp, {
     email,
     password: PASSWORD,
@@ -42,6 +43,17 @@ test('mail that is turned away gives a clear failure, and logs the reason', asyn
   expect(response.status).toBe(503);
   expect((await response.json()).message).toMatch(/couldn’t send the email/);
   expect(logged.join()).toContain('Try again later');
+});
+
+test('tries during an outage of mail leave the address its codes', async () => {
+  const credentials = { email: newAddress(), password: PASSWORD };
+  smtp.mood = 'refusing';
+  for (let n = 0; n <= RATE_LIMITS.mailedCodes.perAccount; n++)
+    await expect(world.guest.signUp(credentials)).rejects.toThrow('503');
+
+  smtp.mood = 'accepting';
+  const kim = await signUpByMail(world.url, smtp, credentials);
+  expect((await kim.api.getMe()).email).toBe(credentials.email);
 });
 
 test('the mailer gives up on a server that stays silent', async () => {

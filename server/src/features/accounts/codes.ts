@@ -44,7 +44,9 @@ export async function mailCode(
   });
   await ctx.mailer
     .send({ to: email, ...codeLetter(purpose, code) })
-    .catch((cause: unknown) => {
+    .catch(async (cause: unknown) => {
+      // Trying again during an outage must not lock the address out after it.
+      await ctx.throttle.refund('mailedCodes', email);
       throw new Unavailable(
         'We couldn’t send the email. Check the address, and try again in a moment.',
         { cause }
