@@ -5,6 +5,14 @@ export const uuid = z.guid().toLowerCase();
 
 export const instant = z.iso.datetime({ offset: true });
 
+/** An instant that a caller gives, where ISO 8601 lets the seconds be left out. */
+export function givenInstant(error?: string): z.ZodType<string, string> {
+  return z.union(
+    [instant, z.iso.datetime({ offset: true, precision: -1 })],
+    error
+  );
+}
+
 export const cursor = z.string().max(400).optional();
 
 export const nothing = z.object({});

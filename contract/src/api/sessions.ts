@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { cursor, instant, nothing, pageOf, text, uuid } from '../fields';
+import {
+  cursor,
+  givenInstant,
+  instant,
+  nothing,
+  pageOf,
+  text,
+  uuid,
+} from '../fields';
 import { LIMITS } from '../limits';
 import { REMINDER_OFFSETS, SESSION_STATES } from '../vocabulary';
 import { Person } from './people';
@@ -49,10 +57,7 @@ const { durationMin, seriesWeeks } = LIMITS;
 const BAD_DURATION = `A session lasts ${durationMin.min} to ${durationMin.max} minutes.`;
 const BAD_WEEKS = `A series runs for ${seriesWeeks.min} to ${seriesWeeks.max} weeks.`;
 
-const startAt = z.iso.datetime({
-  offset: true,
-  error: 'Pick a date and time.',
-});
+const startAt = givenInstant('Pick a date and time.');
 const allowClash = z.boolean().optional();
 const byId = z.object({ id: uuid });
 

@@ -1,5 +1,5 @@
 import {
-  instant,
+  givenInstant,
   parseInput,
   Refusal,
   SERVER_TIME_HEADER,
@@ -45,7 +45,7 @@ export function devRoutes({ mailbox, pushes, setClock }: DevControls): Router {
     )
     .use('/dev', onlyLoopback, express.json())
     .put('/dev/clock', async (req, res) => {
-      const { now } = parseInput(z.object({ now: instant }), req.body);
+      const { now } = parseInput(z.object({ now: givenInstant() }), req.body);
       await setClock(now);
       res.json({ now });
     })

@@ -168,3 +168,15 @@ test('another member’s id is refused, the partner’s too', async () => {
     )
   ).toEqual(['invalid_input', 'ok']);
 });
+
+test('a start may leave out its seconds, but not its offset', async () => {
+  const { propose } = await planners(world);
+  expect((await propose('2027-02-02T08:00+01:00')).startAt).toBe(
+    feb(2, '07:00')
+  );
+  await expectRefusal(
+    propose('2027-02-02T08:00'),
+    'invalid_input',
+    /^Pick a date and time/
+  );
+});
