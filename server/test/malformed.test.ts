@@ -13,11 +13,11 @@ const findings = newFindings();
 const world = await testWorld({ services: { log: findings.log } });
 
 test.each(CALL_NAMES)('%s answers malformed input', async (name) => {
-  await tryMalformedCalls(world, name, { random, findings, count: 10 });
+  await tryMalformedCalls(world, name, { random, findings });
   expect(findings.problems.splice(0)).toEqual([]);
 });
 
 test('the importer takes or explains a malformed file', async () => {
-  await tryMalformedGymFiles(world, { random, findings, count: 60 });
+  await tryMalformedGymFiles(world, { random, findings });
   expect(findings.problems.splice(0)).toEqual([]);
 });
