@@ -42,6 +42,7 @@ test('case 16: a message sent again is stored, delivered and pushed once', async
   expect(second).toEqual(first);
   await expectRefusal(ben.say(chatId, 'Not mine', id), 'invalid_input');
   expect(ben.received('message')).toEqual([first]);
+  expect(ben.received('changed')).toEqual([{ lists: ['chats', 'buddies'] }]);
   await world.catchUp();
   expect(world.pushes.sentTo(ben.id)).toHaveLength(1);
 

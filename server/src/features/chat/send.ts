@@ -54,7 +54,13 @@ async function storeTexts(
     const { id, chatId, userId, text } = typed;
     const seat = seatOf(typed);
     if (!seat) return chatNotFound();
-    if (senderOf.get(id) === userId) return undefined;
+    if (senderOf.get(id) === userId) {
+      // The fault that lost its acknowledgement may have lost its event too.
+      tx.afterCommit(() =>
+        tx.live.changed([seat.partnerId], 'chats', 'buddies')
+      );
+      return undefined;
+    }
     if (senderOf.has(id)) return idTaken();
     if (!seat.open) return chatClosed();
 
