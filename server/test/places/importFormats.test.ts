@@ -156,3 +156,14 @@ test('a malformed feature, element or row never costs the good one after it', ()
     { numRuns: 500 }
   );
 });
+
+test.each([[[]], [{ toString: 1 }]])(
+  'an outline with the corner %j is skipped',
+  (corner) => {
+    const bounds = { minlat: 51.5, maxlat: 51.5, minlon: -0.1, maxlon: corner };
+    const { candidates, skipped } = sift(
+      readRecords(overpass({ tags, bounds }))
+    );
+    expect([candidates.length, skipped.length]).toEqual([0, 1]);
+  }
+);

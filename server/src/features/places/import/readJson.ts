@@ -18,7 +18,7 @@ function listOf(value: unknown): unknown[] {
 function middleOf(values: unknown[]): unknown {
   if (values.length < 2) return values[0];
   const sorted = Float64Array.from(values, (value) =>
-    Number(value ?? NaN)
+    typeof value === 'object' ? NaN : Number(value)
   ).sort();
   return ((sorted.at(0) ?? NaN) + (sorted.at(-1) ?? NaN)) / 2;
 }
