@@ -6,11 +6,11 @@ export const uuid = z.guid().toLowerCase();
 export const instant = z.iso.datetime({ offset: true });
 
 /** An instant that a caller gives, where ISO 8601 lets the seconds be left out. */
-export function givenInstant(error?: string): z.ZodType<string, string> {
-  return z.union(
-    [instant, z.iso.datetime({ offset: true, precision: -1 })],
-    error
-  );
+export function givenInstant(error?: string): z.ZodString {
+  return z
+    .string(error)
+    .overwrite((given) => given.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00'))
+    .check(z.iso.datetime({ offset: true, error }));
 }
 
 export const cursor = z.string().max(400).optional();

@@ -1,6 +1,6 @@
 // What can stand between two members, each piece made when a call needs it.
 import { randomUUID } from 'node:crypto';
-import type { Photo, RouteInput, Session } from '@repfellow/contract';
+import type { Photo, Role, RouteInput, Session } from '@repfellow/contract';
 import { SessionRow } from '@repfellow/server/db/entities';
 import { sendText } from '@repfellow/server/features/chat/send';
 import { addHours } from 'date-fns';
@@ -20,10 +20,13 @@ export interface Scene {
   ben: Member;
 }
 
-export async function newScene(world: World): Promise<Scene> {
+export async function newScene(
+  world: World,
+  role: Role = 'member'
+): Promise<Scene> {
   const [ana, ben] = await Promise.all([
     world.member({ displayName: `Ana ${randomUUID().slice(0, 8)}` }),
-    world.member({ displayName: 'Ben' }),
+    world.member({ displayName: 'Ben', role }),
   ]);
   return { world, ana, ben };
 }
