@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { sendPhoto } from '../../dev/src/driver/pictures';
+import { PICTURE } from '../../dev/src/driver/scene';
 import { expectRefusal, testWorld } from './support/world';
 
 const world = await testWorld();
@@ -79,4 +81,12 @@ test('a foreign web page gets nothing from the dev routes', async () => {
     headers: { origin: 'https://example.com' },
   });
   expect(response.status).toBe(403);
+});
+
+test('a form with an index in a field’s name is refused', async () => {
+  const { api } = await world.member();
+  await expectRefusal(
+    sendPhoto(api, PICTURE, { 'a[4294967294]': 'x' }),
+    'invalid_input'
+  );
 });

@@ -15,6 +15,8 @@ const readForm = promisify(
       files: 1,
       fields: 8,
       fieldSize: 200,
+      // A name like a[4294967294] makes an array that takes minutes to walk.
+      fieldNestingDepth: 0,
     },
   }).single('file')
 );
