@@ -53,8 +53,8 @@ export async function openEditorWith(page: Page, name: string) {
   await button(page, name).click();
 }
 
-export async function openSession(page: Page) {
-  await cards(page).first().getByRole('button').first().click();
+export async function openSession(page: Page, workout?: string) {
+  await cards(page, workout).first().getByRole('button').first().click();
 }
 
 /** Sets the open date picker, as in `pickStart(page, '2 February', '07:00')`. */

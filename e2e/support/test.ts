@@ -8,6 +8,7 @@ import {
 import { serveWebApp } from '../../dev/src/driver/browser';
 import { startWorld, type World } from '../../dev/src/driver/world';
 
+export * from './locators';
 export { expect };
 
 /** A Monday. */
@@ -59,22 +60,3 @@ export const test = base.extend<Fixtures>({
     expect(crashes).toEqual([]);
   },
 });
-
-export function button(page: Pick<Page, 'getByRole'>, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Text on the screen in front: the ones behind it stay in the page. */
-export function shown(page: Page, text: string | RegExp) {
-  return page
-    .getByText(text)
-    .and(page.locator(':not([aria-hidden="true"] *)'))
-    .filter({ visible: true });
-}
-
-export function openTab(
-  page: Page,
-  name: 'Discover' | 'Requests' | 'Buddies' | 'Schedule' | 'Me'
-) {
-  return page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) }).click();
-}
