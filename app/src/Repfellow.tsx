@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PortalProvider } from '@gorhom/portal';
@@ -8,13 +8,17 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 
-import { CrashNotice, PromptHost, ToastHost } from './components/layout';
+import {
+  BehindSheets,
+  CrashNotice,
+  PromptHost,
+  ToastHost,
+} from './components/layout';
 import { Doorway } from './navigation/Doorway';
 import { runClock } from './store/clock';
 import { watchNetwork } from './store/connection';
 import { watchInviteLinks } from './store/invites';
 import { restoreLogin } from './store/login';
-import { useScreenCovered } from './store/prompts';
 import { queryClient } from './store/queries';
 import { colors } from './theme';
 
@@ -60,14 +64,6 @@ export function Repfellow(): ReactElement {
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>
-  );
-}
-
-function BehindSheets({ children }: { children: ReactElement }): ReactElement {
-  return (
-    <View aria-hidden={useScreenCovered()} style={styles.app}>
-      {children}
-    </View>
   );
 }
 

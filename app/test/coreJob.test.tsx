@@ -1,10 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { SAMPLE_PARTNER } from '../../dev/src/standIns/samples';
+import { press } from './support/member';
 import { testPhone } from './support/phone';
-
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('accepting a request leads to a proposal on the in-memory server', async () => {
   const phone = testPhone();

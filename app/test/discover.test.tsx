@@ -60,7 +60,7 @@ test('a note survives a failed send and a stray close, and goes out under one id
   fireEvent.changeText(await screen.findByLabelText('Note'), ' Squats? ');
 
   fireEvent.press(screen.getByLabelText('Close'));
-  fireEvent.press(await screen.findByText('Keep writing'));
+  fireEvent.press(await screen.findByText('Keep editing'));
   fireEvent.press(await screen.findByText('Send request'));
   fireEvent.press(await screen.findByText('Retry'));
   await screen.findByText('Request sent to Maya.');

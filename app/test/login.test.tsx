@@ -5,16 +5,10 @@ import { FIXED_LOGIN, fixedAuth } from '../../dev/src/standIns/fixedAuth';
 import { dropToken } from '../src/services/api/link';
 import { queuedCount, queueMessage } from '../src/store/sendQueue';
 import { Unreachable } from '../src/utils/failures';
+import { heading, press } from './support/member';
 import { testPhone } from './support/phone';
 
 const CHAT_ID = '00000000-0000-4000-8000-0000000000c1';
-
-const heading = (name) => screen.findByRole('heading', { name });
-
-async function press(name) {
-  const control = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(control));
-}
 
 async function signIn() {
   await press('Sign in');

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { showFailure } from '../src/services/toasts';
 import { focusChat } from '../src/store/chatFocus';
 import { leaveAccount } from '../src/store/login';
 import { Unreachable } from '../src/utils/failures';
+import { press } from './support/member';
 import { testPhone } from './support/phone';
 
 const MESSAGE = {
@@ -29,8 +30,6 @@ const REQUEST = {
 };
 
 const banner = () => screen.queryByLabelText('Notification');
-const press = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 function phoneWithPush() {
   const phone = testPhone();

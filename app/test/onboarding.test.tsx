@@ -1,16 +1,9 @@
-import { BackHandler, Platform } from 'react-native';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { memoryMedia } from '../../dev/src/standIns/memoryMedia';
 import { SAMPLE_ME } from '../../dev/src/standIns/samples';
+import { heading, onAndroid, press } from './support/member';
 import { testPhone } from './support/phone';
-
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-const heading = (name) => screen.findByRole('heading', { name });
 
 /** The answers were saved on another phone, and only the photo is missing. */
 async function startAtPhotos(permission = 'granted') {
@@ -75,24 +68,22 @@ test('it says why before it asks for notifications, and a refusal stops nothing'
 });
 
 test('Android’s back button goes back a step, and is the system’s again on the first', async () => {
-  const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  const listeners = new Set();
-  const listen = jest
-    .spyOn(BackHandler, 'addEventListener')
-    .mockImplementation((_, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
-  const pressBack = () =>
-    [...listeners].reverse().some((listener) => listener());
+  const pressBack = onAndroid();
   await startAtPhotos();
   await heading('Photos');
 
   for (const step of [4, 3, 2, 1]) {
-    await act(async () => void pressBack());
+    await pressBack();
     expect(await heading(`Step ${step} of 4`)).toBeOnTheScreen();
   }
-  expect(pressBack()).toBe(false);
-  listen.mockRestore();
-  platform.restore();
+  expect(await pressBack()).toBe(false);
+});
+
+test('Android’s back button closes the question about notifications before it leaves Photos', async () => {
+  const pressBack = onAndroid();
+  await startAtPhotos('askable');
+  await heading('Notifications');
+
+  await pressBack();
+  expect(await heading('Photos')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import fc from 'fast-check';
 
+import { calendarDay } from '../src/utils/dates';
 import { sameReadingIn, showSeries, zoneNote } from '../src/utils/sessionTimes';
 import { sampleSession } from './support/sessions';
 
@@ -62,5 +63,29 @@ test.each([
       series: { week: 3, weeks: 8 },
     });
     expect(showSeries(third, new Date(now))).toMatch(words);
+  }
+);
+
+test.each([
+  'America/Ciudad_Juarez',
+  'America/Nuuk',
+  'Asia/Kolkata',
+  'Europe/Kyiv',
+])(
+  '%s, which an older phone doesn’t know, goes by a name with the same clocks',
+  (timeZone) => {
+    const formats = jest.spyOn(Intl, 'DateTimeFormat');
+    calendarDay(0, timeZone);
+    expect(formats.mock.lastCall[1].timeZone).not.toBe(timeZone);
+    formats.mockRestore();
+
+    fc.assert(
+      fc.property(quarterHour, (moment) => {
+        expect(reading(sameReadingIn(moment, timeZone, 'UTC'), 'UTC')).toBe(
+          reading(moment, timeZone)
+        );
+      }),
+      { seed: 1 }
+    );
   }
 );

@@ -4,13 +4,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_ME } from '../../dev/src/standIns/samples';
 import { noteServerTime } from '../src/services/api/link';
 import { Unreachable } from '../src/utils/failures';
+import { heading, press } from './support/member';
 import { testPhone } from './support/phone';
 import { sampleSession } from './support/sessions';
 
-async function openSchedule(session) {
+async function openSchedule(session, { buddies = true } = {}) {
   const phone = testPhone();
   Object.assign(phone.server.answers, {
     getSession: () => session,
+    getChat: () => ({ user: session.partner, open: buddies }),
     listSessions: ({ when }) => ({ items: when === 'past' ? [] : [session] }),
     getAgenda: () => ({
       timeZone: 'Europe/London',
@@ -31,6 +33,21 @@ async function openSchedule(session) {
 const emit = (phone, fields) =>
   act(async () => phone.chat.emit('session_card', sampleSession(fields)));
 
+test('a proposal that waits for me is on Schedule once', async () => {
+  await openSchedule(sampleSession());
+  await screen.findByText('Nothing else planned');
+  expect(screen.getAllByText('Leg day')).toHaveLength(1);
+});
+
+test('a session with a removed buddy can’t be done again', async () => {
+  await openSchedule(sampleSession({ status: 'cancelled' }), {
+    buddies: false,
+  });
+  await press(/Leg day/);
+  await heading('Leg day');
+  expect(screen.queryByText('Do it again')).toBeNull();
+});
+
 test('a late event or answer never replaces a newer version', async () => {
   const phone = await openSchedule(sampleSession());
 
@@ -45,7 +62,7 @@ test('a late event or answer never replaces a newer version', async () => {
   await waitFor(() => expect(answeredLate).toHaveBeenCalled());
 
   expect(screen.getByText('Cancelled')).toBeOnTheScreen();
-  expect(screen.getByText('Do it again')).toBeOnTheScreen();
+  expect(await screen.findByText('Do it again')).toBeOnTheScreen();
 });
 
 test('a retried answer carries the revision that was on screen at the tap', async () => {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_ME } from '../../dev/src/standIns/samples';
+import { heading, press } from './support/member';
 import { testPhone } from './support/phone';
 
 test('the app opens with no network on what it last knew, under a banner', async () => {
@@ -21,4 +22,27 @@ test('the app opens with no network on what it last knew, under a banner', async
     await screen.findByRole('heading', { name: 'Discover' })
   ).toBeOnTheScreen();
   expect(screen.getByText(/offline/)).toBeOnTheScreen();
+});
+
+test('a render error shows a way back, which drops the answer that caused it', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const phone = testPhone();
+  phone.server.answers.discover = () => ({ items: [{ id: 'half a card' }] });
+  await phone.start();
+  await screen.findByText('That screen ran into a problem');
+  log.mockRestore();
+
+  phone.server.answers.discover = () => ({ items: [] });
+  await press('Back to Repfellow');
+  expect(await screen.findByText(/^No matches yet/)).toBeOnTheScreen();
+});
+
+test('a member whose account won’t load can try again or sign out', async () => {
+  const phone = testPhone();
+  phone.server.answers.getMe = () => Promise.reject(new Error('Broken'));
+  await phone.start();
+  await screen.findByText('Try again');
+
+  await press('Sign out');
+  expect(await heading('Repfellow')).toBeOnTheScreen();
 });

@@ -1,16 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { plainPicture } from '../../dev/src/driver/pictures';
-import { button, expect } from './test';
-
-export const field = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
-
-export const tick = (page: Page, name: string) =>
-  page.getByRole('checkbox', { name, exact: true });
-
-export const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
+import { button, expect, field, heading, tick } from './test';
 
 /** Opens the City or Home gym field, and takes the first result of that name. */
 export async function pickPlace(
@@ -39,7 +30,7 @@ export async function chooseFile(page: Page, buffer?: Buffer) {
   });
 }
 
-export interface OnboardingAnswers {
+interface OnboardingAnswers {
   name?: string;
   city?: string;
   /** The name of a gym that exists. */
@@ -82,7 +73,7 @@ export async function answerLastSteps(
  * Takes a new member from step 1 to Discover by the screens: an intermediate
  * who lifts weights for strength on weekday mornings, with notifications on.
  */
-export async function completeOnboarding(
+export async function buildProfile(
   page: Page,
   answers: OnboardingAnswers = {}
 ) {

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { RouteInput } from '@repfellow/contract';
 
 import type { Member } from '../../dev/src/driver/fixtures';
-import { button, openTab } from './test';
+import { button, choice, openTab } from './test';
 
 /** The day after START, at 07:00 in London. */
 const TOMORROW_AT_7 = '2027-02-02T07:00:00.000Z';
@@ -36,15 +36,6 @@ export function cards(within: Pick<Page, 'getByRole'>, workout = 'Leg day') {
 
 export function waitingForMe(page: Page) {
   return page.getByRole('region', { name: 'Waiting for you' });
-}
-
-export function choice(within: Pick<Page, 'getByRole'>, name: string) {
-  return within.getByRole('radio', { name, exact: true });
-}
-
-export async function openChatWith(page: Page, name: string) {
-  await openTab(page, 'Buddies');
-  await button(page, new RegExp(`^${name},`)).click();
 }
 
 export async function openEditorWith(page: Page, name: string) {

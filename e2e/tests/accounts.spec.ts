@@ -4,20 +4,23 @@ import {
   PASSWORD,
 } from '../../dev/src/driver/accounts';
 import { savedOnPhone } from '../support/network';
-import { field, heading } from '../support/onboarding';
 import { signUp } from '../support/signUp';
-import { button, expect, openTab, shown, test } from '../support/test';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  openFromMe,
+  openTab,
+  shown,
+  test,
+} from '../support/test';
 
 async function signIn(page, { email, password }) {
   await button(page, 'Sign in').click();
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();
-}
-
-async function openSettings(page) {
-  await openTab(page, 'Me');
-  await button(page, 'Settings').click();
 }
 
 test('a first sign-in, by email or with Apple, leads to onboarding', async ({
@@ -90,7 +93,7 @@ test('signing out leaves nothing on the phone, and signing in leads to Discover'
   const kim = await addAccount(world);
   const page = await openApp(kim);
   await savedOnPhone(page, kim.id);
-  await openSettings(page);
+  await openFromMe(page, 'Settings');
   await button(page, 'Sign out').click();
 
   await expect(heading(page, 'Repfellow')).toBeVisible();
@@ -113,7 +116,7 @@ test('deleting an account asks first, and leaves a buddy a read-only chat', asyn
   await expect(button(buddy, 'Plan workout')).toBeVisible();
 
   const page = await openApp(ana);
-  await openSettings(page);
+  await openFromMe(page, 'Settings');
   await button(page, 'Delete account').click();
   await button(page, 'Keep my account').click();
   expect((await ana.api.getMe()).status).toBe('active');

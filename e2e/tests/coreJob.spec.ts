@@ -1,6 +1,6 @@
 import { CITIES } from '../../dev/src/driver/fixtures';
 import { openChatWith } from '../support/chat';
-import { completeOnboarding } from '../support/onboarding';
+import { buildProfile } from '../support/onboarding';
 import { cards } from '../support/planning';
 import { noticeBanner, pushesOf } from '../support/pushes';
 import { signUp } from '../support/signUp';
@@ -21,14 +21,14 @@ test('two strangers match, plan a workout, are reminded, and finish it', async (
 
   await test.step('the first member of a city finds it empty', async () => {
     await signUp(world, ben, 'ben@example.com');
-    await completeOnboarding(ben, { name: 'Ben', gym: 'Ironworks' });
+    await buildProfile(ben, { name: 'Ben', gym: 'Ironworks' });
     await expect(shown(ben, 'No matches yet — widen filters.')).toBeVisible();
   });
 
   await test.step('someone from the same gym sees him first, and they connect', async () => {
     await world.member({ displayName: 'Cleo' });
     await signUp(world, ana, 'ana@example.com');
-    await completeOnboarding(ana, { name: 'Ana', gym: 'Ironworks' });
+    await buildProfile(ana, { name: 'Ana', gym: 'Ironworks' });
     await expect(button(ana, /^Connect with/).first()).toHaveAccessibleName(
       'Connect with Ben'
     );

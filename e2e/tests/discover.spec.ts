@@ -1,8 +1,16 @@
 import { CITIES } from '../../dev/src/driver/fixtures';
 import { addNewcomer } from '../../dev/src/driver/newcomer';
 import { goOffline, savedOnPhone } from '../support/network';
-import { completeOnboarding, tick } from '../support/onboarding';
-import { button, expect, openTab, shown, START, test } from '../support/test';
+import { buildProfile } from '../support/onboarding';
+import {
+  button,
+  expect,
+  openTab,
+  shown,
+  START,
+  test,
+  tick,
+} from '../support/test';
 
 const EMPTY = 'No matches yet — widen filters.';
 
@@ -12,7 +20,7 @@ const cardOf = (page, name) => cards(page).filter({ hasText: `${name},` });
 test('acceptance 1: Discover ranking', async ({ world, openApp }) => {
   await world.member({ cityId: CITIES.manchester });
   const page = await openApp(await addNewcomer(world));
-  await completeOnboarding(page);
+  await buildProfile(page);
   await expect(shown(page, EMPTY)).toBeVisible();
 
   await button(page, 'Look nearby').click();

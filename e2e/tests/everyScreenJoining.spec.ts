@@ -3,7 +3,15 @@ import { addNewcomer } from '../../dev/src/driver/newcomer';
 import { audit, auditSheet, sheet } from '../support/audit';
 import { GYM, longText, NAMES } from '../support/audit/longTexts';
 import { answerFirstSteps, chooseFile } from '../support/onboarding';
-import { button, field, heading, inSheet, shown, test, tick } from '../support/test';
+import {
+  button,
+  field,
+  heading,
+  inSheet,
+  shown,
+  test,
+  tick,
+} from '../support/test';
 
 const EMAIL = 'maximiliana.featherstone.wolff@members.example.com';
 
@@ -29,7 +37,10 @@ test('every screen: signing up and in', async ({ openApp }) => {
   await audit('new-password', field(page, 'Code'));
 });
 
-test('every screen: the first steps of onboarding', async ({ world, openApp }) => {
+test('every screen: the first steps of onboarding', async ({
+  world,
+  openApp,
+}) => {
   const page = await openApp(await addNewcomer(world));
   await field(page, 'Name').fill(NAMES.me);
   await field(page, 'Birth year').fill('2009');
@@ -39,14 +50,19 @@ test('every screen: the first steps of onboarding', async ({ world, openApp }) =
   await button(page, /^City:/).click();
   await field(page, 'Search cities').fill('Lond');
   await audit('city-search', inSheet(page, /^London/));
-  await inSheet(page, /^London/).first().click();
+  await inSheet(page, /^London/)
+    .first()
+    .click();
   await tick(page, 'I am 18 or older').click();
   await button(page, 'Continue').click();
   await tick(page, 'General fitness').click();
   await audit('step-2', heading(page, 'Step 2 of 4'));
 });
 
-test('every screen: the last steps of onboarding', async ({ world, openApp }) => {
+test('every screen: the last steps of onboarding', async ({
+  world,
+  openApp,
+}) => {
   await (await world.member()).api.addGym(GYM);
   const page = await openApp(await addNewcomer(world));
   await answerFirstSteps(page, { name: NAMES.me });

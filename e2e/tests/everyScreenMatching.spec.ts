@@ -2,14 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@repfellow/contract';
 
 import { audit, auditSheet, sheet } from '../support/audit';
-import { fullMember, fullPair, longText, NAMES } from '../support/audit/longTexts';
+import {
+  fullMember,
+  fullPair,
+  longText,
+  NAMES,
+} from '../support/audit/longTexts';
 import { messageBox, openChatWith, say } from '../support/chat';
 import { goOffline } from '../support/network';
 import { button, choice, heading, openTab, shown, test } from '../support/test';
 
 test('every screen: Discover and a profile', async ({ world, openApp }) => {
   await fullMember(world, { displayName: NAMES.stranger });
-  const page = await openApp(await fullMember(world, { displayName: NAMES.me }));
+  const page = await openApp(
+    await fullMember(world, { displayName: NAMES.me })
+  );
   await audit('discover', button(page, /^Connect with/));
   await auditSheet('connect', button(page, /^Connect with/));
   await auditSheet('filters', button(page, 'Filters'));

@@ -2,9 +2,21 @@ import { LIMITS } from '@repfellow/contract';
 
 import { fileReport } from '../../dev/src/driver/accounts';
 import { audit, auditSheet } from '../support/audit';
-import { fullMember, fullPair, longText, NAMES } from '../support/audit/longTexts';
+import {
+  fullMember,
+  fullPair,
+  longText,
+  NAMES,
+} from '../support/audit/longTexts';
 import { refusePushes } from '../support/pushes';
-import { button, heading, openFromMe, openTab, shown, test } from '../support/test';
+import {
+  button,
+  heading,
+  openFromMe,
+  openTab,
+  shown,
+  test,
+} from '../support/test';
 
 test('every screen: Me and Settings', async ({ world, openApp }) => {
   const me = await fullMember(world, { displayName: NAMES.me });
@@ -36,7 +48,10 @@ test('every screen: Me and Settings', async ({ world, openApp }) => {
 test('every screen: Moderation', async ({ world, openApp }) => {
   const { ana, ben, chatId } = await fullPair(world);
   await (await world.connect(ana)).say(chatId, longText(LIMITS.message));
-  await fileReport(ben, ana, { reason: 'harassment', text: longText(LIMITS.reportText) });
+  await fileReport(ben, ana, {
+    reason: 'harassment',
+    text: longText(LIMITS.reportText),
+  });
   const page = await openApp(await world.member({ role: 'moderator' }));
 
   await openFromMe(page, 'Moderation');

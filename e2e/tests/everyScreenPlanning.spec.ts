@@ -4,7 +4,15 @@ import { audit, auditSheet } from '../support/audit';
 import { fullPair, longText, NAMES } from '../support/audit/longTexts';
 import { openChatWith } from '../support/chat';
 import { cards, confirmed, openSession, proposed } from '../support/planning';
-import { button, heading, openFromMe, openTab, shown, test, tick } from '../support/test';
+import {
+  button,
+  heading,
+  openFromMe,
+  openTab,
+  shown,
+  test,
+  tick,
+} from '../support/test';
 
 const WORKOUT = longText(LIMITS.workoutType);
 /** Its times are the longest, and each is shown in two zones. */
@@ -46,7 +54,10 @@ test('every screen: a proposal', async ({ world, openApp }) => {
   await auditSheet('session-move', button(page, 'Suggest another time'));
 });
 
-test('every screen: a confirmed session, and its points', async ({ world, openApp }) => {
+test('every screen: a confirmed session, and its points', async ({
+  world,
+  openApp,
+}) => {
   const pair = await fullPair(world);
   const { id } = await confirmed(pair, await fullPlan(pair));
   await pair.ana.api.moveSession({ id, startAt: '2027-02-03T12:30:00Z' });

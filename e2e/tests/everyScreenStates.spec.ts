@@ -2,7 +2,14 @@ import { audit } from '../support/audit';
 import { fullPair, longText } from '../support/audit/longTexts';
 import { goOffline } from '../support/network';
 import { noticeBanner } from '../support/pushes';
-import { button, expect, heading, openFromMe, openTab, shown, test } from '../support/test';
+import {
+  button,
+  expect,
+  heading,
+  openFromMe,
+  openTab,
+  test,
+} from '../support/test';
 
 test('every screen: empty, with a next step', async ({ world, openApp }) => {
   const page = await openApp(await world.member());
@@ -20,7 +27,10 @@ test('every screen: empty, with a next step', async ({ world, openApp }) => {
   await audit('empty-rewards', heading(page, 'How to earn points'));
 });
 
-test('every screen: loading, failed and offline', async ({ world, openApp }) => {
+test('every screen: loading, failed and offline', async ({
+  world,
+  openApp,
+}) => {
   const page = await openApp(await world.member());
   const invite = page.waitForRequest('**/invite*');
   let fail = () => {};

@@ -1,6 +1,15 @@
 import { CITIES } from '../../dev/src/driver/fixtures';
-import { field, heading, pickPlace, tick } from '../support/onboarding';
-import { button, expect, openTab, shown, test } from '../support/test';
+import { pickPlace } from '../support/onboarding';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  openTab,
+  shown,
+  test,
+  tick,
+} from '../support/test';
 
 const IRONWORKS = {
   cityId: CITIES.london,
@@ -50,7 +59,7 @@ test('changes are not lost without a question, and an edit keeps the other field
   await button(page, /^Times/).click();
   await tick(page, 'Weekends').click();
   await button(page, 'Back').click();
-  await button(page, 'Discard changes').click();
+  await button(page, 'Discard').click();
 
   await button(page, /^Training/).click();
   await button(page, 'Back').click();

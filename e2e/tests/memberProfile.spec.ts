@@ -7,10 +7,9 @@ import {
   answerFirstSteps,
   answerLastSteps,
   chooseFile,
-  heading,
 } from '../support/onboarding';
 import { signUp } from '../support/signUp';
-import { button, expect, shown, test } from '../support/test';
+import { button, expect, heading, shown, test } from '../support/test';
 
 async function pausedHost(world) {
   const host = await world.member({

@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 
 import { noticeBanner, pushesOf, refusePushes } from '../support/pushes';
-import { button, expect, openTab, shown, test } from '../support/test';
-
-async function openSettings(page: Page) {
-  await openTab(page, 'Me');
-  await button(page, /^Settings/).click();
-}
+import { button, expect, openFromMe, shown, test } from '../support/test';
 
 test('a message’s banner opens its chat, where the next one needs none', async ({
   world,
@@ -41,7 +35,7 @@ test('a request’s banner opens Requests from any screen, and a banner leaves b
     const { api } = await world.member({ displayName });
     await api.sendRequest({ id: randomUUID(), toId: ana.id });
   };
-  await openSettings(page);
+  await openFromMe(page, 'Settings');
 
   await askAna('Maya');
   await button(noticeBanner(page), /^Maya wants to train/).click();
@@ -69,7 +63,7 @@ test('with permission refused, Settings says so and a reminder comes as a banner
   const page = await openApp(ana);
   const pushes = await pushesOf(world, page);
   await refusePushes(page);
-  await openSettings(page);
+  await openFromMe(page, 'Settings');
   await expect(
     shown(page, 'Notifications are off on this phone')
   ).toBeVisible();
@@ -94,7 +88,7 @@ test('a switch silences its kind alone, and stays on if it can’t be saved', as
   const page = await openApp(ana);
   const pushes = await pushesOf(world, page);
   const messages = page.getByRole('switch', { name: 'Messages' });
-  await openSettings(page);
+  await openFromMe(page, 'Settings');
   await expect(messages).toBeChecked();
 
   await page.route('**/me/notifications', (route) => route.abort());

@@ -3,14 +3,19 @@ import { addNewcomer } from '../../dev/src/driver/newcomer';
 import {
   answerFirstSteps,
   answerLastSteps,
+  buildProfile,
   chooseFile,
-  completeOnboarding,
+  pickPlace,
+} from '../support/onboarding';
+import {
+  button,
+  expect,
   field,
   heading,
-  pickPlace,
+  shown,
+  test,
   tick,
-} from '../support/onboarding';
-import { button, expect, shown, test } from '../support/test';
+} from '../support/test';
 
 test('a new member builds a whole profile and lands on Discover', async ({
   world,
@@ -24,7 +29,7 @@ test('a new member builds a whole profile and lands on Discover', async ({
   });
   const page = await openApp(kim);
 
-  await completeOnboarding(page, {
+  await buildProfile(page, {
     name: ' Kim Lee ',
     gym: 'Ironworks',
     bio: 'Early starts.',

@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
-import { button, expect, openTab, shown, test } from '../support/test';
-
-async function openRewards(page: Page) {
-  await openTab(page, 'Me');
-  await button(page, /Rewards/).click();
-}
+import { button, expect, openFromMe, shown, test } from '../support/test';
 
 function badge(page: Page, name: string) {
   return page.getByRole('img', { name: `Badge for ${name}` });
@@ -17,11 +12,11 @@ test('Rewards tells a new member how to earn points', async ({
   openApp,
 }) => {
   const page = await openApp(await world.member());
-  await openRewards(page);
+  await openFromMe(page, /^Rewards/);
 
   await expect(shown(page, '50 more to your next badge')).toBeVisible();
   await expect(shown(page, 'How to earn points')).toBeVisible();
-  await button(page, 'Find a partner').click();
+  await button(page, 'Find partners').click();
   await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
 });
 
@@ -44,7 +39,7 @@ test('balance, badges and history follow completed sessions live', async ({
   }
   await world.setClock('2027-02-04T09:00:00Z');
   const page = await openApp(ana);
-  await openRewards(page);
+  await openFromMe(page, /^Rewards/);
   await expect(badge(page, '50 points: Locked')).toBeVisible();
 
   for (const { id } of sessions) {

@@ -2,10 +2,16 @@ import { SessionRow } from '@repfellow/server/db/entities';
 
 import { fileReport } from '../../dev/src/driver/accounts';
 import { sessionRow } from '../../dev/src/driver/sessions';
-import { field, heading } from '../support/onboarding';
-import { button, expect, openTab, shown, test } from '../support/test';
-
-const inSheet = (page, name) => button(page.getByRole('dialog'), name);
+import {
+  button,
+  expect,
+  field,
+  heading,
+  inSheet,
+  openTab,
+  shown,
+  test,
+} from '../support/test';
 
 test('acceptance 9: Blocking', async ({ world, openApp }) => {
   const { ana, ben, chatId } = await world.buddies();

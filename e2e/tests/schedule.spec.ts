@@ -1,14 +1,13 @@
+import { openChatWith } from '../support/chat';
 import {
   cards,
-  choice,
   confirmed,
-  openChatWith,
   openEditorWith,
   openSession,
   proposed,
   waitingForMe,
 } from '../support/planning';
-import { button, expect, openTab, test } from '../support/test';
+import { button, choice, expect, openTab, test } from '../support/test';
 
 test('a weekly series takes one answer, and is cancelled by the week or from a week on', async ({
   world,

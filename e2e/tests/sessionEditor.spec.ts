@@ -1,13 +1,12 @@
 import { CITIES } from '../../dev/src/driver/fixtures';
+import { openChatWith } from '../support/chat';
 import {
   cards,
-  choice,
   confirmed,
-  openChatWith,
   openEditorWith,
   pickStart,
 } from '../support/planning';
-import { button, expect, openTab, shown, test } from '../support/test';
+import { button, choice, expect, openTab, shown, test } from '../support/test';
 
 test('from the chat, two taps propose the first time when both are free', async ({
   world,

@@ -1,18 +1,17 @@
 import { readFile } from 'node:fs/promises';
 
 import { linkBuddies } from '../../dev/src/driver/fixtures';
+import { openChatWith } from '../support/chat';
 import {
   cards,
-  choice,
   confirmed,
-  openChatWith,
   openSession,
   pickStart,
   proposed,
   waitingForMe,
 } from '../support/planning';
 import { noticeBanner, pushesOf } from '../support/pushes';
-import { button, expect, openTab, shown, test } from '../support/test';
+import { button, choice, expect, openTab, shown, test } from '../support/test';
 
 test('acceptance 5: Session proposal and confirm', async ({
   world,

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { Screen } from '../components/layout';
-import { Loadable } from '../components/ui';
+import { Loadable, PillButton } from '../components/ui';
+import { useSignOut } from '../hooks/useSignOut';
 import { OnboardingFlow } from '../screens/onboarding/OnboardingFlow';
 import { stayConnected } from '../store/connection';
 import { useLogin } from '../store/login';
@@ -31,9 +32,21 @@ function SignedIn(): ReactElement {
   const query = useMeQuery();
   const me = query.data;
   const onboarding = useOnboardingOpen(me);
+  const signOut = useSignOut();
   if (!me)
     return (
-      <Screen>
+      <Screen
+        footer={
+          query.isError && (
+            <PillButton
+              kind="link"
+              label="Sign out"
+              busy={signOut.busy}
+              onPress={signOut.run}
+            />
+          )
+        }
+      >
         <Loadable query={query}>{() => null}</Loadable>
       </Screen>
     );

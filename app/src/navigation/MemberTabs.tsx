@@ -70,6 +70,8 @@ export function MemberTabs(): ReactElement {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
+        // Five labels have no room to grow. iOS shows a large one on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
         tabBarStyle: [styles.bar, { height: 64 + bottom }],
@@ -109,6 +111,8 @@ const styles = StyleSheet.create({
   tint: { flex: 1, backgroundColor: colors.glass },
   label: { fontSize: 12, lineHeight: 16 },
   badge: {
+    top: -4,
+    end: -12,
     color: colors.onAccent,
     backgroundColor: colors.accent,
     fontSize: 11,

@@ -1,3 +1,3 @@
 export { type ColorName, colors } from './colors';
 export { radius, spacing, TOUCH_SIZE } from './metrics';
-export { typography } from './typography';
+export { MAX_TEXT_SCALE, TIGHT_TEXT_SCALE, typography } from './typography';

@@ -13,3 +13,18 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16 },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const;
+
+/** How far each grows with the phone's text size. As in the phone's own apps, large type grows least. */
+export const MAX_TEXT_SCALE: Record<keyof typeof typography, number> = {
+  hero: 1.3,
+  title: 1.3,
+  heading: 1.6,
+  strong: 2,
+  body: 2,
+  small: 2,
+  caption: 2,
+  badge: 1.6,
+};
+
+/** For text in a grid or a row of equal parts, where a word has nowhere to wrap. */
+export const TIGHT_TEXT_SCALE = 1.4;

@@ -3,6 +3,15 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 export type Moment = Date | string | number;
 
+// Hermes throws for a zone that the phone's own list lacks. These older names keep the same time.
+const OLDER_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
 // Making a formatter costs far more than using it.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -13,7 +22,11 @@ export function showMoment(
 ): string {
   const key = JSON.stringify([options, locale, new Date().getTimezoneOffset()]);
   const formatter =
-    formatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(locale, {
+      ...options,
+      timeZone: OLDER_ZONES[options.timeZone ?? ''] ?? options.timeZone,
+    });
   formatters.set(key, formatter);
   return formatter.format(new Date(moment));
 }

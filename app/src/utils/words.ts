@@ -53,3 +53,7 @@ export function inWords(items: readonly string[]): string {
     .filter(Boolean)
     .join(' and ');
 }
+
+export function describeSessionsDone(count: number): string {
+  return count > 0 ? `${counted(count, 'session')} done` : 'No sessions yet';
+}

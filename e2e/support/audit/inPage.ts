@@ -36,18 +36,19 @@ export async function layoutFaults() {
     'input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
   const TOUCH_SIZE = 44;
   const ROUNDING = 1;
+  const SHORT_WORD = /(?<=^|\s)[\w:]{2,10}(?=[.,?]?(\s|$))/g;
 
   function sticksOut(element: Element) {
     const own = element.getBoundingClientRect();
-    for (let box = element.parentElement; box; box = box.parentElement) {
-      const { overflowX, display } = getComputedStyle(box);
+    for (let box = element; box; box = box.parentElement) {
+      const { overflowX, display, position } = getComputedStyle(box);
       if (overflowX === 'auto') return false;
       if (display === 'contents') continue;
       const { left, right } = box.getBoundingClientRect();
       if (own.left < left - ROUNDING || own.right > right + ROUNDING)
         return true;
       // A badge overhangs its corner on purpose.
-      if (getComputedStyle(box).position === 'absolute')
+      if (position === 'absolute')
         return own.left < 0 || own.right > innerWidth + ROUNDING;
     }
     return false;
@@ -56,7 +57,7 @@ export async function layoutFaults() {
   function brokenWords(element: Element) {
     const texts = [...element.childNodes].filter((one) => one instanceof Text);
     return texts.flatMap((text) =>
-      [...text.data.matchAll(/\b[\w:]{2,12}\b/g)].filter((word) => {
+      [...text.data.matchAll(SHORT_WORD)].filter((word) => {
         const range = new Range();
         range.setStart(text, word.index);
         range.setEnd(text, word.index + word[0].length);

@@ -1,16 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LinearGradient } from 'expo-linear-gradient';
 
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { colors, spacing } from '../../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { ConnectionStrip } from './ConnectionStrip';
+import { ScrollBody } from './ScrollBody';
 
 interface Props {
   /** A `TopBar` or a `TabTitle`. */
@@ -35,8 +32,7 @@ export function Screen({
   const clearance = useBottomClearance();
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <AboveKeyboard
       style={[styles.screen, !bleed && { paddingTop: top + spacing.sm }]}
     >
       <LinearGradient
@@ -46,15 +42,9 @@ export function Screen({
       {header}
       {!bleed && <ConnectionStrip />}
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: footer ? spacing.md : clearance },
-          ]}
-        >
+        <ScrollBody paddingBottom={footer ? spacing.md : clearance}>
           {children}
-        </ScrollView>
+        </ScrollBody>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
@@ -64,7 +54,7 @@ export function Screen({
           {footer}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
@@ -79,7 +69,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

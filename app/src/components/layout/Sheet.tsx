@@ -1,19 +1,15 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { type ReactElement, type ReactNode, useId } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 
 import { useBackButton } from '../../hooks/useBackButton';
-import { coverScreen } from '../../store/prompts';
 import { colors, radius, spacing } from '../../theme';
 import { AppText, RoundButton, Row } from '../ui';
+import { AboveKeyboard } from './AboveKeyboard';
+import { ScrollBody } from './ScrollBody';
+import { useFrontOfStack } from './sheetStack';
 
 interface Props {
   title: string;
@@ -34,20 +30,24 @@ export function Sheet({
   children,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  useBackButton(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    return coverScreen();
-  }, []);
+  const id = useId();
+  // A tapped notice can put another screen in front. The sheet waits for its own.
+  const showing = useIsFocused();
+  const inFront = useFrontOfStack(id, showing);
+  useBackButton(onClose, inFront);
 
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
+      <AboveKeyboard
+        // The portal lists its sheets without keys.
+        key={id}
+        aria-hidden={!inFront}
+        collapsable={false}
         style={[
           StyleSheet.absoluteFill,
           styles.scrim,
-          { paddingTop: top + spacing.lg },
+          { paddingTop: top + spacing.sm },
+          !showing && styles.waiting,
         ]}
       >
         <Pressable
@@ -58,7 +58,6 @@ export function Sheet({
         />
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[
@@ -68,26 +67,22 @@ export function Sheet({
           ]}
         >
           <Row style={styles.head}>
-            <AppText role="heading" variant="heading" grow>
+            <AppText role="heading" variant="heading" grow numberOfLines={2}>
               {title}
             </AppText>
             <RoundButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <ScrollBody>{children}</ScrollBody>
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: { justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  waiting: { display: 'none' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.xl,
@@ -98,7 +93,6 @@ const styles = StyleSheet.create({
   },
   tall: { flex: 1 },
   head: { padding: spacing.md, paddingBottom: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.md },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

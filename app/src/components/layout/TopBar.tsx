@@ -30,7 +30,13 @@ export function TopBar({
       />
       <Column grow>
         {title ? (
-          <AppText role="heading" variant="strong" center numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="strong"
+            tight
+            center
+            numberOfLines={2}
+          >
             {title}
           </AppText>
         ) : (
@@ -61,7 +67,7 @@ export function TabTitle({
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="small" color="muted">
+          <AppText tight variant="small" color="muted">
             {subtitle}
           </AppText>
         )}

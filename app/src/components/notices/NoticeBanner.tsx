@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { NoticeType } from '@repfellow/contract';
 
 import { type Banner, dismissBanner } from '../../store/banners';
-import { colors, radius, spacing, TOUCH_SIZE } from '../../theme';
+import { spacing } from '../../theme';
 import {
   AppText,
   Column,
-  Icon,
+  IconDisc,
   type IconName,
   RoundButton,
   Row,
@@ -48,9 +48,7 @@ export function NoticeBanner({
   return (
     <Row role="status" aria-label="Notification" gap="xs">
       <Tappable aria-label={spoken} onPress={open} style={styles.content}>
-        <View style={styles.mark}>
-          <Icon name={ICONS[type]} color="accent" />
-        </View>
+        <IconDisc icon={ICONS[type]} />
         <Column grow>
           <AppText variant="strong" numberOfLines={2}>
             {title}
@@ -75,13 +73,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm + spacing.xs,
-  },
-  mark: {
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.tint,
   },
 });

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { type Gym, pinOf } from '@repfellow/contract';
 
 import { services } from '../../services';
-import { colors, radius, spacing, TOUCH_SIZE } from '../../theme';
-import { AppText, Column, Icon, Panel, Row } from '../ui';
+import { radius, spacing } from '../../theme';
+import { AppText, Column, IconDisc, Panel, Row } from '../ui';
 import { whereGymIs } from './describe';
 import { GymDataCredit } from './GymDataCredit';
 
@@ -16,9 +16,7 @@ export function GymCard({ gym }: { gym: Gym }): ReactElement {
   return (
     <Panel>
       <Row gap="md">
-        <View style={styles.disc}>
-          <Icon name="location" color="onTint" />
-        </View>
+        <IconDisc icon="location" />
         <Column grow>
           <AppText variant="strong">{gym.name}</AppText>
           <AppText selectable variant="small" color="muted">
@@ -42,14 +40,6 @@ export function GymCard({ gym }: { gym: Gym }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  disc: {
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.tint,
-  },
   map: {
     height: 150,
     marginTop: spacing.xs,

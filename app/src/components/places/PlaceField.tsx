@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import {
   AppText,
   Column,
-  FieldProblem,
+  fieldBox,
+  FieldFrame,
   Icon,
   type IconName,
   Tappable,
@@ -34,13 +35,12 @@ export function PlaceField({
   onPress,
 }: Props): ReactElement {
   return (
-    <Column gap="sm">
-      <AppText variant="strong">{label}</AppText>
+    <FieldFrame label={label} hint={hint} error={error}>
       <Tappable
         aria-label={`${label}: ${chosen?.name ?? placeholder}`}
         disabled={disabled}
         onPress={onPress}
-        style={[styles.box, !!error && styles.invalid]}
+        style={[fieldBox.plain, !!error && fieldBox.invalid, styles.box]}
       >
         <Icon name={icon} color="accent" />
         <Column grow>
@@ -55,13 +55,7 @@ export function PlaceField({
         </Column>
         <Icon name="chevron-forward" color="muted" />
       </Tappable>
-      <FieldProblem message={error} />
-      {!!hint && !error && (
-        <AppText variant="small" color="muted">
-          {hint}
-        </AppText>
-      )}
-    </Column>
+    </FieldFrame>
   );
 }
 
@@ -73,10 +67,5 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
   },
-  invalid: { borderColor: colors.error },
 });

@@ -17,3 +17,8 @@ export function whereGymIs({ address, cityName }: Gym): string {
     .some((part) => part.endsWith(cityName.toLowerCase()));
   return named ? address : `${address}, ${cityName}`;
 }
+
+/** The city in which a member matches: for a district, the one that it is part of. */
+export function metroName(city: City): string {
+  return city.partOf ?? city.name;
+}

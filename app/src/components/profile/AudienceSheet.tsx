@@ -15,9 +15,8 @@ import { useIsAhead } from '../../store/clock';
 import { rememberMe, useMe } from '../../store/me';
 import { showDay } from '../../utils/dates';
 import { Sheet } from '../layout';
-import { AppText, Chip, PillButton } from '../ui';
-import { ChipGroup } from './ChipGroup';
-import { metroName } from './metroName';
+import { metroName } from '../places/describe';
+import { AppText, Chip, ChipGroup, PillButton } from '../ui';
 import { RadioRows } from './RadioRows';
 
 const AUDIENCE_DETAILS: Record<Audience, string> = {

@@ -3,8 +3,8 @@ import { LIMITS, PHOTO_KINDS } from '@repfellow/contract';
 
 import { useMe } from '../../store/me';
 import { useUploads } from '../../store/photos';
+import { StepFrame, type StepFrameProps } from '../layout';
 import { PhotoShelf } from './PhotoAlbum/PhotoShelf';
-import { StepFrame, type StepFrameProps } from './StepFrame';
 
 type Props = Omit<StepFrameProps, 'title' | 'lead'>;
 

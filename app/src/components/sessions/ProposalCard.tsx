@@ -50,7 +50,7 @@ function LoadedCard({ session }: { session: Session }): ReactElement {
         onPress={() => navigation.navigate('SessionDetail', { sessionId: id })}
         style={styles.facts}
       >
-        <Row wrap style={styles.head}>
+        <Row wrap apart>
           <AppText variant="strong">{workoutType}</AppText>
           <StandingPill session={session} />
         </Row>
@@ -70,5 +70,4 @@ function LoadedCard({ session }: { session: Session }): ReactElement {
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderColor: colors.line },
   facts: { gap: spacing.sm },
-  head: { justifyContent: 'space-between' },
 });

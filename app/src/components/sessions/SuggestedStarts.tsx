@@ -40,6 +40,7 @@ export function SuggestedStarts({
               style={[styles.tile, selected && styles.selected]}
             >
               <AppText
+                tight
                 center
                 variant="small"
                 color={selected ? 'onTint' : 'muted'}
@@ -50,6 +51,7 @@ export function SuggestedStarts({
               </AppText>
               {/* "12:00 PM" needs smaller type to fit a third of a small phone. */}
               <AppText
+                tight
                 center
                 variant={time.length > 5 ? 'strong' : 'heading'}
                 color={selected ? 'onTint' : 'text'}

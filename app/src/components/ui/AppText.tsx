@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { type ColorName, colors, typography } from '../../theme';
+import { TIGHT_TEXT_SCALE } from '../../theme';
+import {
+  type ColorName,
+  colors,
+  MAX_TEXT_SCALE,
+  typography,
+} from '../../theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -9,6 +15,8 @@ interface Props extends TextProps {
   center?: boolean;
   /** Takes the rest of its row. */
   grow?: boolean;
+  /** Grows less with the phone's text size. */
+  tight?: boolean;
 }
 
 export function AppText({
@@ -16,15 +24,16 @@ export function AppText({
   color = 'text',
   center,
   grow,
+  tight,
   style,
   ...rest
 }: Props): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : MAX_TEXT_SCALE[variant]}
       style={[
         typography[variant],
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color], flexShrink: 1, minWidth: 0 },
         center && { textAlign: 'center' },
         grow && { flex: 1 },
         style,
@@ -32,4 +41,8 @@ export function AppText({
       {...rest}
     />
   );
+}
+
+export function SectionName(props: TextProps): ReactElement {
+  return <AppText role="heading" variant="strong" {...props} />;
 }

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { colors, radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Column } from './Flex';
-import { Icon, type IconName } from './Icon';
+import { type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
 
 interface Props {
   icon: IconName;
@@ -23,9 +24,7 @@ export function BlankSlate({
 }: Props): ReactElement {
   return (
     <Column gap="sm" style={styles.slate}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={32} color="onTint" />
-      </View>
+      <IconDisc icon={icon} size={72} />
       <AppText variant="heading" center>
         {title}
       </AppText>
@@ -43,15 +42,5 @@ export function BlankSlate({
 
 const styles = StyleSheet.create({
   slate: { paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
-  disc: {
-    alignSelf: 'center',
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.tint,
-  },
   actions: { marginTop: spacing.sm },
 });

@@ -8,7 +8,7 @@ export function CountDot({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
     <View style={styles.dot}>
-      <AppText variant="badge" color="onAccent" center>
+      <AppText variant="badge" color="onAccent" center tight>
         {count > 99 ? '99+' : count}
       </AppText>
     </View>

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { AppText } from './AppText';
 import { Row } from './Flex';
@@ -9,9 +10,14 @@ export function FieldProblem({
 }: {
   message?: string;
 }): ReactElement | null {
+  // A phone doesn't read out a view for its role, as a browser does.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <Row gap="xs" role="alert" aria-live="polite">
+    <Row gap="xs" role="alert">
       <Icon name="alert-circle" size={16} color="error" />
       <AppText variant="small" color="error">
         {message}

@@ -9,19 +9,27 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
+interface RowProps extends Props {
+  wrap?: boolean;
+  /** Pushes its children to its ends. */
+  apart?: boolean;
+}
+
 export function Row({
   gap = 'sm',
   grow,
   wrap,
+  apart,
   style,
   ...rest
-}: Props & { wrap?: boolean }): ReactElement {
+}: RowProps): ReactElement {
   return (
     <View
       style={[
         styles.row,
         { gap: spacing[gap] },
         wrap && styles.wrap,
+        apart && styles.apart,
         grow && styles.grow,
         style,
       ]}
@@ -42,5 +50,6 @@ export function Column({ gap, grow, style, ...rest }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  apart: { justifyContent: 'space-between' },
   grow: { flex: 1 },
 });

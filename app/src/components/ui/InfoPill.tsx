@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.lg,
   },
 });

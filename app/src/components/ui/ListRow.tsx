@@ -76,6 +76,7 @@ export function SwitchRow({
     <Tappable
       role="switch"
       aria-label={content.title}
+      accessibilityHint={content.detail}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

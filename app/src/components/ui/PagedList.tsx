@@ -15,8 +15,10 @@ interface Props<Item> extends Pick<
   /** From `usePagedQuery`. */
   query: UseInfiniteQueryResult<Item[]>;
   keyOf: (item: Item) => string;
+  /** Leaves out what the screen shows elsewhere. */
+  omit?: (item: Item) => boolean;
   renderItem: (item: Item, previous: Item | undefined) => ReactElement;
-  empty: ReactElement | null;
+  empty: ReactElement;
   header?: ReactElement;
   gap?: keyof typeof spacing;
 }
@@ -25,6 +27,7 @@ interface Props<Item> extends Pick<
 export function PagedList<Item>({
   query,
   keyOf,
+  omit,
   renderItem,
   empty,
   header,
@@ -33,7 +36,8 @@ export function PagedList<Item>({
 }: Props<Item>): ReactElement {
   const paddingBottom = useBottomClearance();
   const [pulling, setPulling] = useState(false);
-  const items = query.data ?? [];
+  const loaded = query.data ?? [];
+  const items = omit ? loaded.filter((item) => !omit(item)) : loaded;
 
   async function refresh(): Promise<void> {
     setPulling(true);
@@ -56,7 +60,9 @@ export function PagedList<Item>({
         </View>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={<Loadable query={query}>{() => empty}</Loadable>}
+      ListEmptyComponent={
+        <Loadable query={query}>{() => !query.hasNextPage && empty}</Loadable>
+      }
       ListFooterComponent={
         query.isFetchingNextPage ? (
           <Spinner />
@@ -73,6 +79,8 @@ export function PagedList<Item>({
           refreshing={pulling}
           onRefresh={refresh}
           tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.raised}
         />
       }
       contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}

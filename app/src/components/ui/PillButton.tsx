@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.xl,
   },
   link: { minHeight: TOUCH_SIZE, paddingHorizontal: spacing.sm },
   grow: { flexGrow: 1 },

@@ -30,6 +30,7 @@ export function SegmentTabs<Value extends string>({
             variant={option === value ? 'strong' : 'body'}
             color={option === value ? 'text' : 'muted'}
             center
+            tight
           >
             {labels[option]}
           </AppText>
@@ -43,7 +44,7 @@ const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     padding: 2,
-    borderRadius: radius.pill,
+    borderRadius: radius.xl,
     backgroundColor: colors.card,
   },
   segment: {
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.xl,
   },
   selected: { backgroundColor: colors.line },
 });

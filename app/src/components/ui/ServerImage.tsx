@@ -28,6 +28,7 @@ export function ServerImage({
     <Image
       source={source}
       recyclingKey={path}
+      accessible={!!label}
       alt={label}
       accessibilityLabel={label}
       style={[{ backgroundColor: colors.raised }, style]}

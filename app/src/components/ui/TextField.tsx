@@ -1,13 +1,14 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { countCharacters } from '@repfellow/contract';
 
-import { colors, radius, spacing, typography } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from './AppText';
-import { FieldProblem } from './FieldProblem';
-import { Column, Row } from './Flex';
+import { BareInput, type BareInputProps } from './BareInput';
+import { fieldBox, FieldFrame } from './FieldFrame';
+import { Row } from './Flex';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends BareInputProps {
   label: string;
   /** Keeps the label for screen readers only. */
   hideLabel?: boolean;
@@ -16,7 +17,6 @@ export interface TextFieldProps extends TextInputProps {
   /** Shows a counter. Typing past it is allowed, so that pasted text isn't cut. */
   limit?: number;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -35,21 +35,17 @@ export function TextField({
   const count = countCharacters(input.value?.trim() ?? '');
 
   return (
-    <Column gap="sm">
-      {!hideLabel && <AppText variant="strong">{label}</AppText>}
+    <FieldFrame label={hideLabel ? undefined : label} hint={hint} error={error}>
       <View
         style={[
-          styles.box,
-          focused && styles.focused,
-          !!error && styles.invalid,
+          fieldBox.plain,
+          focused && fieldBox.focused,
+          !!error && fieldBox.invalid,
         ]}
       >
         <Row>
-          <TextInput
+          <BareInput
             aria-label={label}
-            keyboardAppearance="dark"
-            placeholderTextColor={colors.muted}
-            selectionColor={colors.accent}
             style={[styles.input, input.multiline && styles.tall, style]}
             onFocus={(event) => {
               setFocused(true);
@@ -73,35 +69,17 @@ export function TextField({
           </AppText>
         )}
       </View>
-      <FieldProblem message={error} />
-      {!!hint && !error && (
-        <AppText variant="small" color="muted">
-          {hint}
-        </AppText>
-      )}
-    </Column>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.error },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 48,
     paddingHorizontal: spacing.md,
     paddingVertical: 12,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   tall: { minHeight: 88, textAlignVertical: 'top' },
   counter: {

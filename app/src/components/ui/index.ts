@@ -1,11 +1,15 @@
-export { AppText } from './AppText';
+export { AppText, SectionName } from './AppText';
+export { BareInput } from './BareInput';
 export { BlankSlate } from './BlankSlate';
 export { BoundTextField } from './BoundTextField';
 export { Chip } from './Chip';
+export { ChipGroup, SeveralChips } from './ChipGroup';
 export { CountDot } from './CountDot';
+export { fieldBox, FieldFrame } from './FieldFrame';
 export { FieldProblem } from './FieldProblem';
 export { Column, Row } from './Flex';
 export { Icon, type IconName } from './Icon';
+export { IconDisc } from './IconDisc';
 export { InfoPill, type PillTone } from './InfoPill';
 export { ListRow, SwitchRow } from './ListRow';
 export { Loadable, Spinner } from './Loadable';

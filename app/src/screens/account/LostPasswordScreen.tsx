@@ -3,12 +3,12 @@ import { useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ResetAnswer, ResetRequest } from '@repfellow/contract';
 
+import { StepFrame } from '../../components/layout';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { GuestScreenProps } from '../../navigation/guestRoutes';
 import { services } from '../../services';
 import { enterAccount } from '../../store/login';
 import { CodeField, EmailField, PasswordField } from './fields';
-import { GuestForm } from './GuestForm';
 import { SendAgainButton } from './SendAgainButton';
 import { type SentCode, useMailedCode } from './useMailedCode';
 
@@ -24,18 +24,17 @@ export function LostPasswordScreen({
   if (sent) return <NewPasswordStep sent={sent} />;
 
   return (
-    <GuestForm
+    <StepFrame
       title="Reset your password"
-      intro="Enter the address that you signed up with, and we’ll email you a code."
-      action="Send my code"
-      submit={submit}
+      lead="Enter the address that you signed up with, and we’ll email you a code."
+      action={{ label: 'Send my code', ...submit }}
     >
       <EmailField
         control={form.control}
         name="email"
         onSubmitEditing={submit.run}
       />
-    </GuestForm>
+    </StepFrame>
   );
 }
 
@@ -51,11 +50,10 @@ function NewPasswordStep({ sent }: { sent: SentCode }): ReactElement {
   );
 
   return (
-    <GuestForm
+    <StepFrame
       title="Check your email"
-      intro={`We wrote to ${sent.email}. A new password signs you out on every other phone.`}
-      action="Save and sign in"
-      submit={submit}
+      lead={`We wrote to ${sent.email}. A new password signs you out on every other phone.`}
+      action={{ label: 'Save and sign in', ...submit }}
     >
       <CodeField
         control={form.control}
@@ -70,6 +68,6 @@ function NewPasswordStep({ sent }: { sent: SentCode }): ReactElement {
         onSubmitEditing={submit.run}
       />
       <SendAgainButton sent={sent} onSent={() => form.resetField('code')} />
-    </GuestForm>
+    </StepFrame>
   );
 }

@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isRefusal, SignInFields } from '@repfellow/contract';
 
+import { StepFrame } from '../../components/layout';
 import { FieldProblem, PillButton } from '../../components/ui';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { GuestScreenProps } from '../../navigation/guestRoutes';
 import { services } from '../../services';
 import { enterAccount } from '../../store/login';
 import { EmailField, PasswordField } from './fields';
-import { GuestForm } from './GuestForm';
 
 export function SignInScreen({
   navigation,
@@ -28,11 +28,10 @@ export function SignInScreen({
   });
 
   return (
-    <GuestForm
+    <StepFrame
       title="Welcome back"
-      intro="Sign in with your email and password."
-      action="Sign in"
-      submit={submit}
+      lead="Sign in with your email and password."
+      action={{ label: 'Sign in', ...submit }}
     >
       <EmailField
         control={form.control}
@@ -55,6 +54,6 @@ export function SignInScreen({
           })
         }
       />
-    </GuestForm>
+    </StepFrame>
   );
 }

@@ -3,11 +3,11 @@ import { useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CodeAnswer, Credentials } from '@repfellow/contract';
 
+import { StepFrame } from '../../components/layout';
 import { useSubmit } from '../../hooks/useSubmit';
 import { services } from '../../services';
 import { enterAccount } from '../../store/login';
 import { CodeField, EmailField, PasswordField } from './fields';
-import { GuestForm } from './GuestForm';
 import { SendAgainButton } from './SendAgainButton';
 import { type SentCode, useMailedCode } from './useMailedCode';
 
@@ -21,11 +21,10 @@ export function SignUpScreen(): ReactElement {
   if (sent) return <CodeStep sent={sent} />;
 
   return (
-    <GuestForm
+    <StepFrame
       title="Create your account"
-      intro="We’ll email you a code to check that the address is yours. Other members never see it."
-      action="Send my code"
-      submit={submit}
+      lead="We’ll email you a code to check that the address is yours. Other members never see it."
+      action={{ label: 'Send my code', ...submit }}
     >
       <EmailField
         control={form.control}
@@ -39,7 +38,7 @@ export function SignUpScreen(): ReactElement {
         choosing
         onSubmitEditing={submit.run}
       />
-    </GuestForm>
+    </StepFrame>
   );
 }
 
@@ -55,11 +54,10 @@ function CodeStep({ sent }: { sent: SentCode }): ReactElement {
   );
 
   return (
-    <GuestForm
+    <StepFrame
       title="Check your email"
-      intro={`We wrote to ${sent.email}. If nothing comes, look in your spam folder.`}
-      action="Create account"
-      submit={submit}
+      lead={`We wrote to ${sent.email}. If nothing comes, look in your spam folder.`}
+      action={{ label: 'Create account', ...submit }}
     >
       <CodeField
         control={form.control}
@@ -67,6 +65,6 @@ function CodeStep({ sent }: { sent: SentCode }): ReactElement {
         onSubmitEditing={submit.run}
       />
       <SendAgainButton sent={sent} onSent={() => form.resetField('code')} />
-    </GuestForm>
+    </StepFrame>
   );
 }

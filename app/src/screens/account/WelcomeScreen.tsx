@@ -18,12 +18,7 @@ export function WelcomeScreen({
     <Screen>
       <Column gap="sm" style={styles.hero}>
         <Partners />
-        <AppText
-          role="heading"
-          variant="hero"
-          center
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText role="heading" variant="hero" center>
           Repfellow
         </AppText>
         <AppText variant="heading" color="muted" center style={styles.promise}>

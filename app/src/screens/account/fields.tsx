@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { LIMITS } from '@repfellow/contract';
 
 import { BoundTextField, RoundButton } from '../../components/ui';
-import { spacing, typography } from '../../theme';
+import { MAX_TEXT_SCALE, spacing, typography } from '../../theme';
 
 type Props<Values extends FieldValues, Parsed> = Omit<
   ComponentProps<typeof BoundTextField<Values, Parsed>>,
@@ -71,6 +71,7 @@ export function CodeField<Values extends FieldValues, Parsed>(
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus
+      maxFontSizeMultiplier={MAX_TEXT_SCALE.title}
       style={styles.code}
       {...props}
     />

@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 
 import { Screen, TabTitle } from '../../components/layout';
+import { FindPartnersButton } from '../../components/people/FindPartnersButton';
 import { ReadyTodaySwitch } from '../../components/profile/ReadyTodaySwitch';
 import {
   BlankSlate,
   Column,
   PagedList,
-  PillButton,
   SegmentTabs,
 } from '../../components/ui';
 import { useBuddyMenu } from '../../hooks/useBuddyMenu';
@@ -21,7 +20,6 @@ import { useUpkeep } from './Buddies/useUpkeep';
 const SHELVES = { current: 'Current', past: 'Past chats' };
 
 export function BuddiesScreen(): ReactElement {
-  const navigation = useNavigation();
   const openMenu = useBuddyMenu();
   const lists = { current: useBuddies(), past: usePastChats() };
   const [chosen, setChosen] = useState<keyof typeof SHELVES>('current');
@@ -54,12 +52,7 @@ export function BuddiesScreen(): ReactElement {
             title="No buddies yet"
             body="Connect with someone who fits your training. Once they accept, you can chat and plan workouts here."
           >
-            <PillButton
-              label="Find partners"
-              onPress={() =>
-                navigation.navigate('Tabs', { screen: 'Discover' })
-              }
-            />
+            <FindPartnersButton />
           </BlankSlate>
         }
       />

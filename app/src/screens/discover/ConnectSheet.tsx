@@ -7,10 +7,10 @@ import { randomUUID } from 'expo-crypto';
 import { Sheet } from '../../components/layout';
 import { Portrait } from '../../components/people/Portrait';
 import { AppText, BoundTextField, PillButton, Row } from '../../components/ui';
+import { mayDiscard } from '../../hooks/useDiscardGuard';
 import { useSubmit } from '../../hooks/useSubmit';
 import { showToast } from '../../services/toasts';
 import { askToConnect, useRequestsLeft } from '../../store/discover';
-import { confirm } from '../../store/prompts';
 import { counted } from '../../utils/words';
 import { describeSharedTimes } from './matchWords';
 
@@ -54,14 +54,8 @@ export function ConnectSheet({
   });
 
   async function leave(): Promise<void> {
-    const mayGo =
-      !form.getValues('note')?.trim() ||
-      (await confirm({
-        title: 'Discard your note?',
-        action: 'Discard',
-        dismiss: 'Keep writing',
-      }));
-    if (mayGo) onClose();
+    const blank = !form.getValues('note')?.trim();
+    if (blank || (await mayDiscard('your note'))) onClose();
   }
 
   return (

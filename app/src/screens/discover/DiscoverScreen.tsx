@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Candidate } from '@repfellow/contract';
 
 import { Screen, TabTitle } from '../../components/layout';
-import { metroName } from '../../components/profile/metroName';
+import { metroName } from '../../components/places/describe';
 import { RoundButton } from '../../components/ui';
 import { countFilters, useChosenFilters } from '../../store/discoverFilters';
 import { useMe } from '../../store/me';

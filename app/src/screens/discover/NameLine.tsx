@@ -14,7 +14,7 @@ interface Props {
 
 export function NameLine({ member, large, children }: Props): ReactElement {
   return (
-    <Row wrap style={styles.line}>
+    <Row wrap apart>
       <AppText
         role={large ? 'heading' : undefined}
         variant={large ? 'title' : 'heading'}
@@ -28,6 +28,5 @@ export function NameLine({ member, large, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { justifyContent: 'space-between' },
   name: { maxWidth: '100%' },
 });

@@ -1,8 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TopBar } from '../../components/layout';
-import { StepFrame } from '../../components/profile/StepFrame';
+import { StepFrame, TopBar } from '../../components/layout';
 import { PROFILE_STEPS, type StepNumber } from '../../components/profile/steps';
 import { useStepForm } from '../../components/profile/steps/useStepForm';
 import { PillButton, StepBar } from '../../components/ui';

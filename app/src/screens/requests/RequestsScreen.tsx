@@ -1,15 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import { LIMITS, type RequestBox } from '@repfellow/contract';
 
 import { Screen, TabTitle } from '../../components/layout';
-import {
-  BlankSlate,
-  PagedList,
-  PillButton,
-  SegmentTabs,
-} from '../../components/ui';
+import { FindPartnersButton } from '../../components/people/FindPartnersButton';
+import { BlankSlate, PagedList, SegmentTabs } from '../../components/ui';
 import { useRequests } from '../../store/requests';
 import { spacing } from '../../theme';
 import { RequestCard } from './Requests/RequestCard';
@@ -30,7 +25,6 @@ const EMPTY = {
 } as const;
 
 export function RequestsScreen(): ReactElement {
-  const navigation = useNavigation();
   const [box, setBox] = useState<RequestBox>('incoming');
   const requests = useRequests(box);
 
@@ -49,12 +43,7 @@ export function RequestsScreen(): ReactElement {
         )}
         empty={
           <BlankSlate {...EMPTY[box]}>
-            <PillButton
-              label="Find partners"
-              onPress={() =>
-                navigation.navigate('Tabs', { screen: 'Discover' })
-              }
-            />
+            <FindPartnersButton />
           </BlankSlate>
         }
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Screen, TopBar } from '../../components/layout';
-import { AppText, Column, PagedList } from '../../components/ui';
+import { Column, PagedList, SectionName } from '../../components/ui';
 import { useMe } from '../../store/me';
 import { usePointHistory } from '../../store/rewards';
 import { spacing } from '../../theme';
@@ -26,9 +26,9 @@ export function RewardsScreen(): ReactElement {
           <Column gap="md" style={styles.header}>
             <BalancePanel points={points} />
             <BadgeShelf points={points} />
-            <AppText role="heading" variant="strong">
+            <SectionName>
               {history.data?.length === 0 ? 'How to earn points' : 'History'}
-            </AppText>
+            </SectionName>
           </Column>
         }
         renderItem={(entry, previous) => (

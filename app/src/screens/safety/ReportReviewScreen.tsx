@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Screen, TopBar } from '../../components/layout';
-import { AppText, ListRow, Loadable, Panel } from '../../components/ui';
+import { ListRow, Loadable, Panel, SectionName } from '../../components/ui';
 import type { MemberScreenProps } from '../../navigation/routes';
 import { useReportFile } from '../../store/safety';
 import { counted } from '../../utils/words';
@@ -34,9 +34,7 @@ export function ReportReviewScreen({
             <ReportSummary report={report} />
             <ReportedProfile report={report} />
             <KeptMessages report={report} />
-            <AppText role="heading" variant="strong">
-              History
-            </AppText>
+            <SectionName>History</SectionName>
             <Panel rows>
               <ListRow
                 icon="flag-outline"

@@ -9,16 +9,14 @@ import {
   AppText,
   BoundTextField,
   Chip,
-  Column,
-  FieldProblem,
+  ChipGroup,
   PillButton,
-  Row,
 } from '../../components/ui';
 import { BLOCK_EFFECTS, useBlock } from '../../hooks/useBlock';
+import { mayDiscard } from '../../hooks/useDiscardGuard';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { MemberRoutes, MemberScreenProps } from '../../navigation/routes';
 import { services } from '../../services';
-import { confirm } from '../../store/prompts';
 import { REASON_NAMES } from './wording';
 
 interface StepProps {
@@ -56,14 +54,8 @@ function ReportForm({
   });
 
   async function close(): Promise<void> {
-    const discard =
-      !form.getValues('text')?.trim() ||
-      (await confirm({
-        title: 'Discard this report?',
-        action: 'Discard',
-        dismiss: 'Keep writing',
-      }));
-    if (discard) onClose();
+    const blank = !form.getValues('text')?.trim();
+    if (blank || (await mayDiscard('this report'))) onClose();
   }
 
   return (
@@ -86,21 +78,21 @@ function ReportForm({
         control={form.control}
         name="reason"
         render={({ field, fieldState }) => (
-          <Column gap="sm">
-            <AppText variant="strong">Reason</AppText>
-            <Row wrap role="radiogroup" aria-label="Reason">
-              {REPORT_REASONS.map((reason) => (
-                <Chip
-                  key={reason}
-                  role="radio"
-                  label={REASON_NAMES[reason]}
-                  selected={field.value === reason}
-                  onPress={() => field.onChange(reason)}
-                />
-              ))}
-            </Row>
-            <FieldProblem message={fieldState.error?.message} />
-          </Column>
+          <ChipGroup
+            role="radiogroup"
+            label="Reason"
+            error={fieldState.error?.message}
+          >
+            {REPORT_REASONS.map((reason) => (
+              <Chip
+                key={reason}
+                role="radio"
+                label={REASON_NAMES[reason]}
+                selected={field.value === reason}
+                onPress={() => field.onChange(reason)}
+              />
+            ))}
+          </ChipGroup>
         )}
       />
       <BoundTextField

@@ -7,12 +7,11 @@ import { Loadable, RoundButton } from '../../components/ui';
 import type { TabRoutes } from '../../navigation/routes';
 import { useFromNow } from '../../store/clock';
 import { useMe } from '../../store/me';
-import { useAgenda, useWaitingForMe } from '../../store/sessions';
+import { useAgenda } from '../../store/sessions';
 import { calendarDay } from '../../utils/dates';
 import { OneDay } from './Schedule/OneDay';
 import { SevenDays } from './Schedule/SevenDays';
 import { UpcomingAndPast } from './Schedule/UpcomingAndPast';
-import { WaitingForMe } from './Schedule/WaitingForMe';
 import { WeeklyGoal } from './Schedule/WeeklyGoal';
 
 export function ScheduleScreen({
@@ -21,7 +20,6 @@ export function ScheduleScreen({
   const navigation = useNavigation();
   const { city } = useMe();
   const agenda = useAgenda();
-  const waiting = useWaitingForMe();
   const today = useFromNow((now) => calendarDay(now, city?.timeZone));
   const [day, setDay] = useState<string>();
   const plan = (): void => navigation.navigate('SessionEditor', {});
@@ -65,12 +63,9 @@ export function ScheduleScreen({
         <UpcomingAndPast
           onPlan={plan}
           above={
-            <>
-              {agenda.data && (
-                <WeeklyGoal completed={agenda.data.completedThisWeek} />
-              )}
-              <WaitingForMe sessions={waiting} />
-            </>
+            agenda.data && (
+              <WeeklyGoal completed={agenda.data.completedThisWeek} />
+            )
           }
         />
       )}

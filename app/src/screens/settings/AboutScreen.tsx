@@ -4,7 +4,13 @@ import { LIMITS } from '@repfellow/contract';
 import Constants from 'expo-constants';
 
 import { Screen, TopBar } from '../../components/layout';
-import { AppText, Icon, ListRow, Panel } from '../../components/ui';
+import {
+  AppText,
+  Icon,
+  ListRow,
+  Panel,
+  SectionName,
+} from '../../components/ui';
 import { showFailure } from '../../services/toasts';
 
 const READERS = [
@@ -71,18 +77,14 @@ const CREDITS = [
 export function AboutScreen(): ReactElement {
   return (
     <Screen header={<TopBar title="About" />}>
-      <AppText role="heading" variant="strong">
-        What we collect, and who sees it
-      </AppText>
+      <SectionName>What we collect, and who sees it</SectionName>
       <Panel rows>
         {READERS.map((reader) => (
           <ListRow key={reader.title} {...reader} />
         ))}
       </Panel>
 
-      <AppText role="heading" variant="strong">
-        Credits
-      </AppText>
+      <SectionName>Credits</SectionName>
       <Panel rows>
         {CREDITS.map(({ url, ...credit }) => (
           <ListRow

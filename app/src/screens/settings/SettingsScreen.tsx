@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Screen, TopBar } from '../../components/layout';
 import { NoticeSwitchesPanel } from '../../components/notices/NoticeSwitchesPanel';
-import { AppText, ListRow, Panel } from '../../components/ui';
+import { ListRow, Panel, SectionName } from '../../components/ui';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount';
 import { useSignOut } from '../../hooks/useSignOut';
 import type { MemberScreenProps } from '../../navigation/routes';
@@ -17,14 +17,10 @@ export function SettingsScreen({
 
   return (
     <Screen header={<TopBar title="Settings" />}>
-      <AppText role="heading" variant="strong">
-        Notifications
-      </AppText>
+      <SectionName>Notifications</SectionName>
       <NoticeSwitchesPanel />
 
-      <AppText role="heading" variant="strong">
-        Privacy and safety
-      </AppText>
+      <SectionName>Privacy and safety</SectionName>
       <Panel rows>
         <ListRow
           icon="ban-outline"
@@ -38,9 +34,7 @@ export function SettingsScreen({
         />
       </Panel>
 
-      <AppText role="heading" variant="strong">
-        Account
-      </AppText>
+      <SectionName>Account</SectionName>
       <Panel rows>
         {status === 'hidden' && (
           <ListRow

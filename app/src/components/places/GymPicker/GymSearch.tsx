@@ -3,6 +3,7 @@ import type { City, Gym } from '@repfellow/contract';
 
 import { useGymSearch } from '../../../store/places';
 import { AppText, BlankSlate } from '../../ui';
+import { metroName } from '../describe';
 import { SearchBox } from '../SearchBox';
 import { SearchResults } from '../SearchResults';
 import { GymChoices } from './GymChoices';
@@ -28,7 +29,7 @@ export function GymSearch({
   const suggested = new Map(
     searching ? [] : suggestions.map((gym) => [gym.id, gym])
   );
-  const area = `in and near ${city.partOf ?? city.name}`;
+  const area = `in and near ${metroName(city)}`;
 
   function section(title: string, gyms: Gym[]): ReactElement | null {
     if (gyms.length === 0) return null;

@@ -4,6 +4,7 @@ import type { City } from '@repfellow/contract';
 
 import { useChainNames } from '../../../store/places';
 import { BoundTextField, Chip, Row } from '../../ui';
+import { metroName } from '../describe';
 import { PinField } from './PinField';
 import type { NewGymForm } from './useNewGym';
 
@@ -50,7 +51,7 @@ export function NewGymFields({ city, form }: Props): ReactElement {
         name="address"
         label="Address"
         placeholder="Street and number"
-        hint={`Everyone in and near ${city.partOf ?? city.name} will see it, so don’t add a private home.`}
+        hint={`Everyone in and near ${metroName(city)} will see it, so don’t add a private home.`}
         autoCapitalize="words"
         autoCorrect={false}
         autoComplete="off"

@@ -5,9 +5,9 @@ import { type Gym, isRefusal, NewGym } from '@repfellow/contract';
 import type { z } from 'zod';
 
 import type { Attempt } from '../../../hooks/useAttempt';
+import { mayDiscard } from '../../../hooks/useDiscardGuard';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { services } from '../../../services';
-import { confirm } from '../../../store/prompts';
 
 export type NewGymForm = UseFormReturn<z.infer<typeof NewGym>>;
 
@@ -59,16 +59,7 @@ export function useNewGym({
 
     const typed = form.getValues();
     const untouched = typed.name === name && typed.address === '';
-    if (
-      untouched ||
-      (await confirm({
-        title: 'Discard this gym?',
-        action: 'Discard',
-        dismiss: 'Keep editing',
-      }))
-    ) {
-      onClose();
-    }
+    if (untouched || (await mayDiscard('this gym'))) onClose();
   }
 
   return { form, twins, submit, goBack };

@@ -3,7 +3,7 @@ import Sortable from 'react-native-sortables';
 import { LIMITS, type PhotoKind } from '@repfellow/contract';
 
 import { spacing } from '../../../theme';
-import { AppText, Column } from '../../ui';
+import { AppText, Column, SectionName } from '../../ui';
 import { AddTile } from './AddTile';
 import { PhotoTile } from './PhotoTile';
 import { UploadTile } from './UploadTile';
@@ -47,9 +47,7 @@ export function PhotoShelf({ kind, hasRoom }: Props): ReactElement {
 
   return (
     <Column gap="sm">
-      <AppText role="heading" variant="strong">
-        {KIND_NAMES[kind]}s
-      </AppText>
+      <SectionName>{KIND_NAMES[kind]}s</SectionName>
       {tiles.length === 0 ? (
         <AppText variant="small" color="muted">
           You have {LIMITS.photos} photos. Delete one to add a {kind} photo.

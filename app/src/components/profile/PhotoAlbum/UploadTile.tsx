@@ -42,12 +42,7 @@ export function UploadTile({ upload }: { upload: Upload }): ReactElement {
       {preview}
       <Tappable onPress={retry} style={[styles.content, styles.retry]}>
         <Icon name="refresh" size={24} color="error" />
-        <AppText
-          variant="small"
-          color="error"
-          center
-          maxFontSizeMultiplier={1.4}
-        >
+        <AppText variant="small" color="error" center tight>
           Retry upload
         </AppText>
       </Tappable>

@@ -65,7 +65,7 @@ function DaysDown(choice: Props): ReactElement {
           <AppText
             variant="small"
             color="muted"
-            maxFontSizeMultiplier={1.5}
+            tight
             style={[styles.heading, styles.day]}
           >
             {day.slice(0, 3)}
@@ -104,7 +104,7 @@ function SlotBox({
         <AppText
           variant={ticked ? 'badge' : 'caption'}
           color={ticked ? 'onAccent' : 'muted'}
-          maxFontSizeMultiplier={1.4}
+          tight
         >
           {caption}
         </AppText>
@@ -116,7 +116,7 @@ function SlotBox({
 const styles = StyleSheet.create({
   card: { padding: spacing.sm },
   heading: { padding: spacing.xs },
-  day: { width: 52 },
+  day: { width: 56 },
   line: { flexDirection: 'row', alignItems: 'center' },
   // The gap between boxes is inside the target, so no tap falls between two.
   target: { flex: 1, padding: 2 },

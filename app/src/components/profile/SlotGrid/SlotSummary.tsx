@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ALL_SLOTS, DAY_PARTS, type Slot } from '@repfellow/contract';
+import { StyleSheet, View } from 'react-native';
+import { DAY_PARTS, type Slot } from '@repfellow/contract';
 
-import { colors, radius, spacing } from '../../../theme';
+import { colors, radius } from '../../../theme';
 import { inWords, PART_NAMES, WEEKDAY_NAMES } from '../../../utils/words';
+import { Column } from '../../ui';
 import { AppText, Icon, Panel, Row } from '../../ui';
 import { hasSlots, slotName } from './slots';
 
-const LABEL_WIDTH = 54;
+const CELL_HEIGHT = 28;
 
 interface Props {
   slots: Slot[];
@@ -15,8 +16,6 @@ interface Props {
 }
 
 export function SlotSummary({ slots, shared }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const label = { width: LABEL_WIDTH * Math.min(fontScale, 2) };
   const spoken = [`Trains ${inWords(slots.map(slotName))}.`];
   if (shared.length > 0)
     spoken.push(`You are both free ${inWords(shared.map(slotName))}.`);
@@ -26,7 +25,7 @@ export function SlotSummary({ slots, shared }: Props): ReactElement {
     const isTheirs = !isShared && hasSlots(slots, [slot]);
     return (
       <View
-        key={slot.weekday}
+        key={slot.part}
         style={[
           styles.cell,
           isTheirs && styles.theirs,
@@ -40,30 +39,28 @@ export function SlotSummary({ slots, shared }: Props): ReactElement {
   }
 
   return (
-    <Panel
-      accessible
-      role="img"
-      aria-label={spoken.join(' ')}
-      style={styles.grid}
-    >
-      <Row gap="xs">
-        <View style={label} />
-        {WEEKDAY_NAMES.map((day) => (
-          <AppText key={day} variant="caption" color="muted" center grow>
-            {day[0]}
-          </AppText>
+    <Panel accessible role="img" aria-label={spoken.join(' ')}>
+      <Row gap="xs" style={styles.grid}>
+        <Column gap="xs">
+          {DAY_PARTS.map((part) => (
+            <Row key={part} style={styles.part}>
+              <AppText tight variant="caption" color="muted">
+                {PART_NAMES[part]}
+              </AppText>
+            </Row>
+          ))}
+        </Column>
+        {WEEKDAY_NAMES.map((day, weekday) => (
+          <Column key={day} gap="xs" grow>
+            <AppText tight variant="caption" color="muted" center>
+              {day[0]}
+            </AppText>
+            {DAY_PARTS.map((part) => cell({ weekday, part }))}
+          </Column>
         ))}
       </Row>
-      {DAY_PARTS.map((part) => (
-        <Row key={part} gap="xs">
-          <AppText variant="caption" color="muted" style={label}>
-            {PART_NAMES[part]}
-          </AppText>
-          {ALL_SLOTS.filter((slot) => slot.part === part).map(cell)}
-        </Row>
-      ))}
       {shared.length > 0 && (
-        <AppText variant="caption" color="muted" style={styles.key}>
+        <AppText variant="caption" color="muted">
           Ticked: you are both free
         </AppText>
       )}
@@ -72,10 +69,10 @@ export function SlotSummary({ slots, shared }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.xs },
+  grid: { alignItems: 'flex-end' },
+  part: { height: CELL_HEIGHT },
   cell: {
-    flex: 1,
-    height: 28,
+    height: CELL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.sm,
@@ -83,5 +80,4 @@ const styles = StyleSheet.create({
   },
   theirs: { backgroundColor: colors.tint },
   shared: { backgroundColor: colors.accent },
-  key: { marginTop: spacing.xs },
 });

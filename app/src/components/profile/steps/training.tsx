@@ -3,8 +3,7 @@ import { useController } from 'react-hook-form';
 import { type Level, LEVELS, LIMITS, ProfileFields } from '@repfellow/contract';
 
 import { GOAL_NAMES, LEVEL_NAMES, STYLE_NAMES } from '../../../utils/words';
-import { AppText, Chip, Column, FieldProblem } from '../../ui';
-import { ChipGroup } from '../ChipGroup';
+import { FieldFrame, SeveralChips } from '../../ui';
 import { RadioRows } from '../RadioRows';
 import type { FieldsProps, ProfileStep } from './step';
 
@@ -37,8 +36,7 @@ function Fields({ control }: FieldsProps): ReactElement {
         label="Styles"
         names={STYLE_NAMES}
       />
-      <Column gap="sm">
-        <AppText variant="strong">Level</AppText>
+      <FieldFrame label="Level" error={level.fieldState.error?.message}>
         <RadioRows
           label="Level"
           options={LEVELS.map((value) => ({
@@ -49,8 +47,7 @@ function Fields({ control }: FieldsProps): ReactElement {
           value={level.field.value}
           onChange={level.field.onChange}
         />
-        <FieldProblem message={level.fieldState.error?.message} />
-      </Column>
+      </FieldFrame>
     </>
   );
 }
@@ -66,7 +63,7 @@ function Several({ control, name, label, names }: SeveralProps): ReactElement {
   const chosen: string[] = field.value;
 
   return (
-    <ChipGroup
+    <SeveralChips
       label={label}
       note={
         chosen.length > 0
@@ -74,25 +71,10 @@ function Several({ control, name, label, names }: SeveralProps): ReactElement {
           : `Up to ${LIMITS[name]}`
       }
       error={fieldState.error?.message}
-    >
-      {Object.entries(names).map(([value, title]) => {
-        const selected = chosen.includes(value);
-        return (
-          <Chip
-            key={value}
-            label={title}
-            selected={selected}
-            disabled={!selected && chosen.length >= LIMITS[name]}
-            onPress={() =>
-              field.onChange(
-                Object.keys(names).filter((other) =>
-                  other === value ? !selected : chosen.includes(other)
-                )
-              )
-            }
-          />
-        );
-      })}
-    </ChipGroup>
+      names={names}
+      chosen={chosen}
+      most={LIMITS[name]}
+      onChange={field.onChange}
+    />
   );
 }

@@ -8,7 +8,7 @@ import { type Attempt, useAttempt } from '../../../hooks/useAttempt';
 import type { ProfileDraft } from '../../../store/profile';
 import { confirm } from '../../../store/prompts';
 import { inWords } from '../../../utils/words';
-import { metroName } from '../metroName';
+import { metroName } from '../../places/describe';
 import type { ProfileStep } from './step';
 
 type Field = keyof ProfileDraft;

@@ -26,12 +26,12 @@ export function ChatHead({ chat }: { chat: ChatSummary }): ReactElement {
     <Row style={styles.person}>
       <Portrait person={user} size={40} />
       <Column grow>
-        <AppText role="heading" variant="strong" numberOfLines={1}>
+        <AppText tight role="heading" variant="strong" numberOfLines={1}>
           {user.displayName}
         </AppText>
         <Row>
           {typing ? (
-            <AppText variant="caption" color="muted">
+            <AppText tight variant="caption" color="muted">
               typing…
             </AppText>
           ) : (

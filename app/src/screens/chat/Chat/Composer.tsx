@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { CLIENT_EVENTS, countCharacters, LIMITS } from '@repfellow/contract';
 
 import {
   AppText,
+  BareInput,
   Chip,
   FieldProblem,
   RoundButton,
@@ -37,7 +38,7 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
 
   return (
     <>
-      <Row style={styles.tools}>
+      <Row wrap apart>
         <Chip
           selected
           role="button"
@@ -60,17 +61,13 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
           <AppText aria-hidden style={[styles.text, styles.copy]}>
             {`${draft} `}
           </AppText>
-          <TextInput
+          <BareInput
             multiline
             aria-label="Message"
             placeholder="Message"
             value={draft}
             onChangeText={write}
-            keyboardAppearance="dark"
-            maxFontSizeMultiplier={2}
-            placeholderTextColor={colors.muted}
-            selectionColor={colors.accent}
-            style={[StyleSheet.absoluteFill, styles.text, styles.input]}
+            style={[StyleSheet.absoluteFill, styles.text]}
           />
         </View>
         <RoundButton
@@ -86,7 +83,6 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tools: { justifyContent: 'space-between' },
   line: { alignItems: 'flex-end' },
   box: {
     flex: 1,
@@ -101,12 +97,7 @@ const styles = StyleSheet.create({
     ...typography.body,
     paddingHorizontal: spacing.md,
     paddingVertical: (TOUCH_SIZE - typography.body.lineHeight) / 2,
+    textAlignVertical: 'top',
   },
   copy: { opacity: 0 },
-  input: {
-    color: colors.text,
-    textAlignVertical: 'top',
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
 });

@@ -41,7 +41,7 @@ export function CandidateList({ cityName, onConnect }: Props): ReactElement {
       renderItem={(member) => (
         <CandidateCard member={member} onSkip={skip} onConnect={onConnect} />
       )}
-      empty={query.hasNextPage ? null : <NoMatches cityName={cityName} />}
+      empty={<NoMatches cityName={cityName} />}
     />
   );
 }

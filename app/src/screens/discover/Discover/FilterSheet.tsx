@@ -3,7 +3,13 @@ import { type City, type Gym, LIMITS } from '@repfellow/contract';
 
 import { Sheet } from '../../../components/layout';
 import { GymPickerSheet } from '../../../components/places/GymPickerSheet';
-import { Panel, PillButton, Row, SwitchRow } from '../../../components/ui';
+import {
+  Panel,
+  PillButton,
+  Row,
+  SeveralChips,
+  SwitchRow,
+} from '../../../components/ui';
 import {
   chooseFilters,
   type ChosenFilters,
@@ -12,7 +18,6 @@ import {
   useChosenFilters,
 } from '../../../store/discoverFilters';
 import { GOAL_NAMES, LEVEL_NAMES, STYLE_NAMES } from '../../../utils/words';
-import { AnyOfChips } from './AnyOfChips';
 import { GymFilter } from './GymFilter';
 
 interface Props {
@@ -51,20 +56,20 @@ export function FilterSheet({ city, myGym, onClose }: Props): ReactElement {
           </Row>
         }
       >
-        <AnyOfChips
-          title="Goal"
+        <SeveralChips
+          label="Goal"
           names={GOAL_NAMES}
           chosen={draft.goal}
           onChange={(goal) => change({ goal })}
         />
-        <AnyOfChips
-          title="Level"
+        <SeveralChips
+          label="Level"
           names={LEVEL_NAMES}
           chosen={draft.level}
           onChange={(level) => change({ level })}
         />
-        <AnyOfChips
-          title="Style"
+        <SeveralChips
+          label="Style"
           names={STYLE_NAMES}
           chosen={draft.style}
           onChange={(style) => change({ style })}

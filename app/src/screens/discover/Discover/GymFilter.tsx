@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Gym } from '@repfellow/contract';
 
-import { ChipGroup } from '../../../components/profile/ChipGroup';
-import { Chip } from '../../../components/ui';
+import { Chip, ChipGroup } from '../../../components/ui';
 
 interface Props {
   myGym: Gym | null;

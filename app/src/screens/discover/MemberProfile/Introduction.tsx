@@ -3,7 +3,7 @@ import type { MemberProfile } from '@repfellow/contract';
 
 import { ReadyChip } from '../../../components/people/ReadyChip';
 import { AppText, Column } from '../../../components/ui';
-import { counted, LEVEL_NAMES } from '../../../utils/words';
+import { describeSessionsDone, LEVEL_NAMES } from '../../../utils/words';
 import { NameLine } from '../NameLine';
 
 const ACTIVITY_WORDS = {
@@ -21,9 +21,7 @@ export function Introduction({
   const facts = [
     otherCity,
     LEVEL_NAMES[member.level],
-    sessionsDone > 0
-      ? `${counted(sessionsDone, 'session')} done`
-      : 'No sessions yet',
+    describeSessionsDone(sessionsDone),
     active && ACTIVITY_WORDS[active],
   ];
 

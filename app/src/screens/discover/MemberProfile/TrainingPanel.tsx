@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { MemberProfile } from '@repfellow/contract';
 
-import { AppText, InfoPill, Panel, Row } from '../../../components/ui';
+import { InfoPill, Panel, Row, SectionName } from '../../../components/ui';
 import { nameTraining } from '../matchWords';
 
 interface Props {
@@ -13,9 +13,7 @@ export function TrainingPanel({ member, shared }: Props): ReactElement {
   const inCommon = shared ? nameTraining(shared) : [];
   return (
     <Panel>
-      <AppText role="heading" variant="strong">
-        Goals and styles
-      </AppText>
+      <SectionName>Goals and styles</SectionName>
       <Row wrap>
         {nameTraining(member).map((label) =>
           inCommon.includes(label) ? (

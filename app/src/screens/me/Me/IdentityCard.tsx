@@ -10,7 +10,7 @@ import {
   Tappable,
 } from '../../../components/ui';
 import { useMe } from '../../../store/me';
-import { counted } from '../../../utils/words';
+import { counted, describeSessionsDone } from '../../../utils/words';
 
 export function IdentityCard(): ReactElement {
   const { navigate } = useNavigation();
@@ -30,9 +30,7 @@ export function IdentityCard(): ReactElement {
         <Column grow gap="xs">
           <AppText variant="heading">{me.displayName}</AppText>
           <AppText variant="small" color="muted">
-            {me.sessionsDone > 0
-              ? `${counted(me.sessionsDone, 'session')} done`
-              : 'No sessions yet'}
+            {describeSessionsDone(me.sessionsDone)}
           </AppText>
         </Column>
       </Row>

@@ -26,8 +26,10 @@ export function BadgeShelf({ points }: { points: number }): ReactElement {
               size={36}
               color={earned ? 'accent' : 'muted'}
             />
-            <AppText variant="strong">{threshold}</AppText>
-            <AppText variant="caption" color="muted">
+            <AppText tight variant="strong">
+              {threshold}
+            </AppText>
+            <AppText tight variant="caption" color="muted">
               {state}
             </AppText>
           </Panel>

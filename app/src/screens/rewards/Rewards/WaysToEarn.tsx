@@ -1,20 +1,12 @@
 import type { ReactElement } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { POINT_REASONS, POINTS } from '@repfellow/contract';
 
-import {
-  AppText,
-  Column,
-  ListRow,
-  Panel,
-  PillButton,
-} from '../../../components/ui';
+import { FindPartnersButton } from '../../../components/people/FindPartnersButton';
+import { AppText, Column, ListRow, Panel } from '../../../components/ui';
 import { REASON_LOOKS } from './reasons';
 
 /** Stands in for an empty history. Someone without points has had no buddy yet. */
 export function WaysToEarn(): ReactElement {
-  const navigation = useNavigation();
-
   return (
     <Column gap="md">
       <Panel rows>
@@ -30,12 +22,7 @@ export function WaysToEarn(): ReactElement {
           );
         })}
       </Panel>
-      <PillButton
-        label="Find a partner"
-        onPress={() =>
-          navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true })
-        }
-      />
+      <FindPartnersButton />
     </Column>
   );
 }

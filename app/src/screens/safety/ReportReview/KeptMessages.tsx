@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import type { ReportFile } from '@repfellow/contract';
 
-import { AppText, Column, Panel } from '../../../components/ui';
+import { AppText, Column, Panel, SectionName } from '../../../components/ui';
 import { showStamp } from '../wording';
 
 export function KeptMessages({ report }: { report: ReportFile }): ReactElement {
   const { messages, target, reporterName } = report;
   return (
     <>
-      <AppText role="heading" variant="strong">
-        Their last messages
-      </AppText>
+      <SectionName>Their last messages</SectionName>
       <Panel>
         {messages.length === 0 && (
           <AppText color="muted">They had not written to each other.</AppText>

@@ -6,6 +6,7 @@ import {
   AppText,
   Panel,
   Row,
+  SectionName,
   ServerImage,
   Tappable,
 } from '../../../components/ui';
@@ -22,9 +23,7 @@ export function ReportedProfile({
 
   return (
     <>
-      <AppText role="heading" variant="strong">
-        Profile
-      </AppText>
+      <SectionName>Profile</SectionName>
       <Panel>
         <Row wrap>
           {photos.map(({ id, kind, url }) => (

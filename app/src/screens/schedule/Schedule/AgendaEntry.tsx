@@ -41,7 +41,7 @@ export function AgendaEntry({
         style={styles.facts}
       >
         {dated && (
-          <Row wrap gap="xs" style={styles.apart}>
+          <Row wrap gap="xs" apart>
             <DayName session={session} />
             <StandingPill session={session} />
           </Row>
@@ -54,7 +54,7 @@ export function AgendaEntry({
             </AppText>
           </Column>
           <Column gap="xs" grow>
-            <Row wrap gap="xs" style={styles.apart}>
+            <Row wrap gap="xs" apart>
               <AppText variant="strong">{workoutType}</AppText>
               {!dated && <StandingPill session={session} />}
             </Row>
@@ -83,5 +83,4 @@ export function AgendaEntry({
 const styles = StyleSheet.create({
   facts: { gap: spacing.sm },
   top: { alignItems: 'flex-start' },
-  apart: { justifyContent: 'space-between' },
 });

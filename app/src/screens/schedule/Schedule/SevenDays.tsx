@@ -47,10 +47,10 @@ export function SevenDays({
             onPress={() => onPick(day === picked ? undefined : day)}
             style={[styles.day, lit && styles.lit]}
           >
-            <AppText variant="caption" color={lit ? 'onAccent' : 'muted'}>
+            <AppText tight variant="caption" color={lit ? 'onAccent' : 'muted'}>
               {showMoment(date, { weekday: 'narrow' })}
             </AppText>
-            <AppText variant="strong" color={lit ? 'onAccent' : unlitInk}>
+            <AppText tight variant="strong" color={lit ? 'onAccent' : unlitInk}>
               {date.getDate()}
             </AppText>
             <View

@@ -11,11 +11,12 @@ import {
   PillButton,
   SegmentTabs,
 } from '../../../components/ui';
-import { useSessionList } from '../../../store/sessions';
+import { useSessionList, useWaitingForMe } from '../../../store/sessions';
 import { spacing } from '../../../theme';
 import { dayOf } from '../../../utils/sessionTimes';
 import { AgendaEntry } from './AgendaEntry';
 import { DayName } from './DayName';
+import { WaitingForMe } from './WaitingForMe';
 
 const TABS = { upcoming: 'Upcoming', past: 'Past' };
 const EMPTY = {
@@ -44,6 +45,16 @@ export function UpcomingAndPast({ above, onPlan }: Props): ReactElement {
     upcoming: useSessionList('upcoming'),
     past: useSessionList('past'),
   };
+  const waiting = useWaitingForMe();
+
+  // One answer covers all the weeks of a proposed series.
+  const isShownAbove = ({ id, seriesId, status }: Session): boolean =>
+    when === 'upcoming' &&
+    waiting.some(
+      (one) =>
+        one.id === id ||
+        (status === 'proposed' && !!seriesId && one.seriesId === seriesId)
+    );
 
   function entry(session: Session, previous?: Session): ReactElement {
     if (when === 'past') {
@@ -69,16 +80,29 @@ export function UpcomingAndPast({ above, onPlan }: Props): ReactElement {
     <PagedList
       query={lists[when]}
       keyOf={({ id }) => id}
+      omit={isShownAbove}
       renderItem={entry}
       header={
         <Column gap="md" style={styles.head}>
           {above}
+          <WaitingForMe sessions={waiting} />
           <SegmentTabs labels={TABS} value={when} onChange={setWhen} />
         </Column>
       }
       empty={
-        <BlankSlate {...EMPTY[when]}>
-          <PillButton label="Plan a workout" onPress={onPlan} />
+        <BlankSlate
+          {...EMPTY[when]}
+          title={
+            lists[when].data?.length
+              ? 'Nothing else planned'
+              : EMPTY[when].title
+          }
+        >
+          <PillButton
+            kind={waiting.length > 0 ? 'plain' : 'main'}
+            label="Plan a workout"
+            onPress={onPlan}
+          />
         </BlankSlate>
       }
     />

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { Session } from '@repfellow/contract';
 
-import { AppText, Column, PillButton } from '../../../components/ui';
+import { Column, PillButton, SectionName } from '../../../components/ui';
 import { AgendaEntry } from './AgendaEntry';
 
 /** More at once would push the lists out of sight. */
@@ -18,9 +18,7 @@ export function WaitingForMe({
 
   return (
     <Column gap="sm" role="region" aria-label={TITLE}>
-      <AppText role="heading" variant="strong">
-        {TITLE}
-      </AppText>
+      <SectionName>{TITLE}</SectionName>
       {sessions.slice(0, shown).map((session) => (
         <AgendaEntry key={session.id} session={session} dated answerable />
       ))}

@@ -13,12 +13,10 @@ import {
   useReminderOffset,
 } from '../../../components/sessions/useReminderOffset';
 import { useSessionChange } from '../../../components/sessions/useSessionChange';
-import { AppText, Chip, Column, Row } from '../../../components/ui';
+import { Chip, ChipGroup, Column } from '../../../components/ui';
 import { services } from '../../../services';
 import { showToast } from '../../../services/toasts';
 import { serverNow } from '../../../store/clock';
-
-const TITLE = 'Remind me before';
 
 export function MyReminder({
   session,
@@ -42,8 +40,7 @@ export function MyReminder({
 
   return (
     <Column gap="sm">
-      <AppText variant="strong">{TITLE}</AppText>
-      <Row wrap role="radiogroup" aria-label={TITLE}>
+      <ChipGroup role="radiogroup" label="Remind me before">
         {REMINDER_OFFSETS.map((minutes) => (
           <Chip
             key={minutes}
@@ -54,7 +51,7 @@ export function MyReminder({
             onPress={() => change.run(minutes)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <NotificationsAsk aside />
     </Column>
   );

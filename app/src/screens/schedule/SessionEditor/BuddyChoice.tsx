@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
-import { useNavigation } from '@react-navigation/native';
 
 import { Screen, TopBar } from '../../../components/layout';
+import { FindPartnersButton } from '../../../components/people/FindPartnersButton';
 import { Portrait } from '../../../components/people/Portrait';
 import { ReadyChip } from '../../../components/people/ReadyChip';
-import {
-  BlankSlate,
-  ListRow,
-  PagedList,
-  Panel,
-  PillButton,
-} from '../../../components/ui';
+import { BlankSlate, ListRow, PagedList, Panel } from '../../../components/ui';
 import { useBuddies } from '../../../store/buddies';
 
 export function BuddyChoice({
@@ -18,7 +12,6 @@ export function BuddyChoice({
 }: {
   onPick: (chatId: string) => void;
 }): ReactElement {
-  const navigation = useNavigation();
   return (
     <Screen scroll={false} header={<TopBar title="Who will you train with?" />}>
       <PagedList
@@ -40,16 +33,7 @@ export function BuddyChoice({
             title="First, a buddy"
             body="Once someone accepts your request, you can plan workouts together."
           >
-            <PillButton
-              label="Find partners"
-              onPress={() =>
-                navigation.navigate(
-                  'Tabs',
-                  { screen: 'Discover' },
-                  { pop: true }
-                )
-              }
-            />
+            <FindPartnersButton />
           </BlankSlate>
         }
       />

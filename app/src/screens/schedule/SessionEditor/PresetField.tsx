@@ -2,11 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import {
-  AppText,
   BoundTextField,
   Chip,
+  ChipGroup,
   Column,
-  Row,
 } from '../../../components/ui';
 import type { TextFieldProps } from '../../../components/ui/TextField';
 import type { PlanControl } from './usePlan';
@@ -36,8 +35,7 @@ export function PresetField({
 
   return (
     <Column gap="sm">
-      <AppText variant="strong">{title}</AppText>
-      <Row wrap role="radiogroup" aria-label={title}>
+      <ChipGroup role="radiogroup" label={title}>
         {presets.map((preset) => {
           const selected = !typing && preset === field.value;
           const inFull = `${preset} ${unit}`.trim();
@@ -64,7 +62,7 @@ export function PresetField({
             setTyping(true);
           }}
         />
-      </Row>
+      </ChipGroup>
       {typing && (
         <BoundTextField
           control={control}

@@ -1,17 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { PlanHints, Session } from '@repfellow/contract';
 import { randomUUID } from 'expo-crypto';
 
 import { askOnClash } from '../../../components/sessions/askOnClash';
 import type { Attempt } from '../../../hooks/useAttempt';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { services } from '../../../services';
 import { showToast } from '../../../services/toasts';
 import { useMe } from '../../../store/me';
-import { confirm } from '../../../store/prompts';
 import { rememberSession } from '../../../store/sessions';
 import { showStart } from '../../../utils/sessionTimes';
 import {
@@ -32,13 +31,19 @@ interface PlanState {
 }
 
 export function usePlan(hints: PlanHints, purpose: PlanPurpose): PlanState {
-  const navigation = useNavigation();
   const workouts = workoutPresets(hints, useMe().styles);
   // One id for every try, so that a lost answer can't lead to two proposals.
   const [id] = useState(randomUUID);
-  const [sent, setSent] = useState(false);
   const [opening] = useState(() => openingValues(hints, purpose));
   const form = useForm({ resolver: zodResolver(Plan), defaultValues: opening });
+
+  const hasTyped = useWatch({
+    control: form.control,
+    compute: ({ notes, workoutType }) =>
+      ![opening.notes, ''].includes(notes?.trim()) ||
+      ![...workouts, ''].includes(workoutType.trim()),
+  });
+  const leave = useDiscardGuard('this plan', hasTyped);
 
   const propose = useSubmit(form, async (plan) => {
     const { gym, ...fields } = plan;
@@ -49,29 +54,8 @@ export function usePlan(hints: PlanHints, purpose: PlanPurpose): PlanState {
     if (!session) return;
     rememberSession(session);
     announce(session, plan);
-    setSent(true);
+    leave();
   });
-
-  const hasTyped = useWatch({
-    control: form.control,
-    compute: ({ notes, workoutType }) =>
-      ![opening.notes, ''].includes(notes?.trim()) ||
-      ![...workouts, ''].includes(workoutType.trim()),
-  });
-  usePreventRemove(hasTyped && !sent, async ({ data }) => {
-    const discard = await confirm({
-      title: 'Discard this plan?',
-      body: 'What you typed will be lost.',
-      action: 'Discard',
-      dismiss: 'Keep editing',
-    });
-    if (discard) navigation.dispatch(data.action);
-  });
-
-  // Leaves in an effect, once the question above no longer applies.
-  useEffect(() => {
-    if (sent) navigation.goBack();
-  }, [sent, navigation]);
 
   return { control: form.control, workouts, propose };
 }

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Screen } from '../layout';
 import { AppText, Column, FieldProblem, PillButton } from '../ui';
+import { Screen } from './Screen';
+import { TopBar } from './TopBar';
 
 export interface StepFrameProps {
-  header: ReactNode;
+  header?: ReactNode;
   title: string;
   lead: string;
   action: { label: string; run: () => void; busy?: boolean };
@@ -13,9 +14,9 @@ export interface StepFrameProps {
   children?: ReactNode;
 }
 
-/** The frame of each onboarding step, and of the same step when it is edited later. */
+/** A screen that asks for one thing: a step of signing in, or of the profile. */
 export function StepFrame({
-  header,
+  header = <TopBar />,
   title,
   lead,
   action,
@@ -40,9 +41,7 @@ export function StepFrame({
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <AppText variant="small" color="muted">
-          {lead}
-        </AppText>
+        <AppText color="muted">{lead}</AppText>
       </Column>
       {children}
     </Screen>

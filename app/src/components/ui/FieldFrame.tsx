@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, radius } from '../../theme';
+import { AppText } from './AppText';
+import { FieldProblem } from './FieldProblem';
+import { Column, Row } from './Flex';
+
+interface Props {
+  label?: string;
+  /** Stands opposite the label, such as a counter. */
+  note?: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A field's label above it, and its error or else its hint below. */
+export function FieldFrame({
+  label,
+  note,
+  hint,
+  error,
+  children,
+}: Props): ReactElement {
+  return (
+    <Column gap="sm">
+      {!!label && (
+        <Row wrap apart>
+          <AppText variant="strong">{label}</AppText>
+          {!!note && (
+            <AppText variant="small" color="muted">
+              {note}
+            </AppText>
+          )}
+        </Row>
+      )}
+      {children}
+      <FieldProblem message={error} />
+      {!!hint && !error && (
+        <AppText variant="small" color="muted">
+          {hint}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+export const fieldBox = StyleSheet.create({
+  plain: {
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.error },
+});
