@@ -8,8 +8,6 @@ import { enterAccount, leaveAccount } from '../src/store/login';
 import { queuedCount, queueDone } from '../src/store/sendQueue';
 import { testPhone } from './support/phone';
 
-jest.useFakeTimers();
-
 const chatId = randomUUID();
 
 async function phoneInChat() {

@@ -12,7 +12,14 @@ async function openSchedule(session, { buddies = true } = {}) {
   const phone = testPhone();
   Object.assign(phone.server.answers, {
     getSession: () => session,
-    getChat: () => ({ user: session.partner, open: buddies }),
+    getChat: () => ({
+      chatId: session.chatId,
+      user: session.partner,
+      open: buddies,
+      lastMessage: null,
+      unreadCount: 0,
+      partnerRead: null,
+    }),
     listSessions: ({ when }) => ({ items: when === 'past' ? [] : [session] }),
     getAgenda: () => ({
       timeZone: 'Europe/London',

@@ -27,14 +27,17 @@ test('the app opens with no network on what it last knew, under a banner', async
 test('a render error shows a way back, which drops the answer that caused it', async () => {
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
   const phone = testPhone();
-  phone.server.answers.discover = () => ({ items: [{ id: 'half a card' }] });
+  const city = { ...SAMPLE_ME.city, timeZone: 'No/Such_Zone' };
+  phone.server.answers.getMe = () => ({ ...SAMPLE_ME, city });
   await phone.start();
+  await press('Schedule');
   await screen.findByText('That screen ran into a problem');
   log.mockRestore();
 
-  phone.server.answers.discover = () => ({ items: [] });
+  phone.server.answers.getMe = () => SAMPLE_ME;
   await press('Back to Repfellow');
-  expect(await screen.findByText(/^No matches yet/)).toBeOnTheScreen();
+  await press('Schedule');
+  expect(await heading('Schedule')).toBeOnTheScreen();
 });
 
 test('a member whose account won’t load can try again or sign out', async () => {

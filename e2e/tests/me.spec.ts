@@ -154,7 +154,7 @@ test('the balance opens Rewards, and only a moderator is offered Moderation', as
 }) => {
   const page = await openApp(await world.member({ points: 25 }));
   await openTab(page, 'Me');
-  await expect(button(page, 'Invite a partner')).toBeVisible();
+  await expect(button(page, 'Invite a friend')).toBeVisible();
   await expect(button(page, 'Moderation')).toHaveCount(0);
   await button(page, 'Rewards: 25 points').click();
   await expect(heading(page, 'Rewards')).toBeVisible();

@@ -19,16 +19,17 @@ export interface MenuEntry extends Choice {
   onPress: () => unknown;
 }
 
-const useOpenPrompt = create(() => ({
+const useOverlays = create(() => ({
   prompt: null as Prompt | null,
+  openSheets: 0,
 }));
 
 export function usePrompt(): Prompt | null {
-  return useOpenPrompt((state) => state.prompt);
+  return useOverlays((state) => state.prompt);
 }
 
 export function dismissPrompt(): void {
-  useOpenPrompt.getState().prompt?.answer();
+  useOverlays.getState().prompt?.answer();
 }
 
 /** Gives the choice that was tapped, or nothing if the sheet was closed. */
@@ -38,10 +39,10 @@ export function ask<const Option extends Choice>(
   dismissPrompt();
   return new Promise((resolve) => {
     const answer = (position = -1): void => {
-      useOpenPrompt.setState({ prompt: null });
+      useOverlays.setState({ prompt: null });
       resolve(question.choices[position]);
     };
-    useOpenPrompt.setState({ prompt: { ...question, answer } });
+    useOverlays.setState({ prompt: { ...question, answer } });
   });
 }
 
@@ -70,4 +71,18 @@ export async function showMenu(
   choices: MenuEntry[]
 ): Promise<void> {
   await (await ask({ title, choices }))?.onPress();
+}
+
+/** Hides the screen from screen readers until the returned function is called. */
+export function coverScreen(): () => void {
+  const count = (step: number): void =>
+    useOverlays.setState(({ openSheets }) => ({
+      openSheets: openSheets + step,
+    }));
+  count(1);
+  return () => count(-1);
+}
+
+export function useScreenCovered(): boolean {
+  return useOverlays((state) => state.openSheets > 0);
 }

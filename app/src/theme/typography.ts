@@ -8,6 +8,7 @@ export const typography = {
   },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  button: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22 },
   small: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 12, lineHeight: 16 },
@@ -20,10 +21,11 @@ export const MAX_TEXT_SCALE: Record<keyof typeof typography, number> = {
   title: 1.3,
   heading: 1.6,
   strong: 2,
+  button: 1.6,
   body: 2,
   small: 2,
   caption: 2,
-  badge: 1.6,
+  badge: 1.4,
 };
 
 /** For text in a grid or a row of equal parts, where a word has nowhere to wrap. */

@@ -6,7 +6,7 @@ export const heading = (name) => screen.findByRole('heading', { name });
 /** Presses a button once it shows, and lets what that starts finish. */
 export async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 /** As iOS tells of it, before and after it slides in. */

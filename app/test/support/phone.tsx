@@ -12,6 +12,8 @@ import { provideServices } from '../../src/services';
 import { hideToast } from '../../src/services/toasts';
 import { leaveAccount, useLogin } from '../../src/store/login';
 
+// Lists and tabs update on timers, which now fire only while a test waits.
+jest.useFakeTimers();
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 /** A phone made of stand-ins. Shape them, then `start` the whole app on it. */

@@ -31,38 +31,48 @@ export function scaleText(scale: number) {
 }
 
 /** Says what is wrong with the layout of the screen or sheet in front. */
-export async function layoutFaults() {
+export async function layoutFaults(longestWord: number) {
   const CONTROLS =
     'input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
   const TOUCH_SIZE = 44;
   const ROUNDING = 1;
-  const SHORT_WORD = /(?<=^|\s)[\w:]{2,10}(?=[.,?]?(\s|$))/g;
+  const WORD = /(?<=^|\s)[\w:]+(?=[.,?]?(\s|$))/g;
+  const LEAST_ROOM = 100;
 
   function sticksOut(element: Element) {
     const own = element.getBoundingClientRect();
     for (let box = element; box; box = box.parentElement) {
-      const { overflowX, display, position } = getComputedStyle(box);
+      const { overflowX, display, position, alignSelf } = getComputedStyle(box);
       if (overflowX === 'auto') return false;
       if (display === 'contents') continue;
       const { left, right } = box.getBoundingClientRect();
       if (own.left < left - ROUNDING || own.right > right + ROUNDING)
         return true;
-      // A badge overhangs its corner on purpose.
-      if (position === 'absolute')
+      // A badge may overhang its corner, and a centred calendar the margins.
+      if (position === 'absolute' || alignSelf === 'center')
         return own.left < 0 || own.right > innerWidth + ROUNDING;
     }
     return false;
   }
 
+  /** A tall header and footer can leave no room between them, or run off the screen. */
+  function isOutOfReach(element: Element) {
+    for (let box = element.parentElement; box; box = box.parentElement) {
+      if (getComputedStyle(box).overflowY === 'auto')
+        return box.clientHeight < Math.min(LEAST_ROOM, box.scrollHeight);
+    }
+    return element.getBoundingClientRect().bottom > innerHeight + ROUNDING;
+  }
+
   function brokenWords(element: Element) {
     const texts = [...element.childNodes].filter((one) => one instanceof Text);
     return texts.flatMap((text) =>
-      [...text.data.matchAll(SHORT_WORD)].filter((word) => {
+      [...text.data.matchAll(WORD)].filter((word) => {
         const range = new Range();
         range.setStart(text, word.index);
         range.setEnd(text, word.index + word[0].length);
         const lines = [...range.getClientRects()].map(({ top }) => top);
-        return new Set(lines).size > 1;
+        return word[0].length <= longestWord && new Set(lines).size > 1;
       })
     );
   }
@@ -83,9 +93,10 @@ export async function layoutFaults() {
     const name = element.ariaLabel ?? element.innerText;
     const { width, height } = element.getBoundingClientRect();
     const note = (fault: string) =>
-      faults.push(`“${name.slice(0, 40)}” ${fault}`);
+      faults.push(`“${name.replace(/\s+/g, ' ').slice(0, 40)}” ${fault}`);
 
     if (sticksOut(element)) note('overflows sideways');
+    if (isOutOfReach(element)) note('is out of reach');
     for (const [word] of brokenWords(element)) note(`breaks within “${word}”`);
     if (!element.matches(CONTROLS)) continue;
     if (!/[\p{L}\p{N}]/u.test(name)) note('has no name');

@@ -9,8 +9,11 @@ const PHONES = [
   { width: 320, height: 568 },
   { width: 430, height: 932 },
 ];
-/** Large is about the most that iOS offers. */
-const TEXT_SCALES = { large: 3, usual: 1 };
+/** Large is about the most that iOS offers. No word up to `longestWord` letters may break. */
+const TEXT_SIZES = [
+  { text: 'large', scale: 3, longestWord: 10 },
+  { text: 'usual', scale: 1, longestWord: 16 },
+];
 
 async function accessFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -34,13 +37,13 @@ export function audit(name: string, landmark: Locator) {
     await expect(landmark.first()).toBeVisible();
     for (const phone of PHONES) {
       await page.setViewportSize(phone);
-      for (const [text, scale] of Object.entries(TEXT_SCALES)) {
+      for (const { text, scale, longestWord } of TEXT_SIZES) {
         const shape = `${name}-${phone.width}-${text}`;
         await expect
           .configure({ soft: true, timeout: 3000 })
           .poll(async () => {
             await page.evaluate(scaleText, scale);
-            return page.evaluate(layoutFaults);
+            return page.evaluate(layoutFaults, longestWord);
           }, shape)
           .toEqual([]);
         if (folder)

@@ -10,7 +10,7 @@ export function ConnectionStrip(): ReactElement | null {
   return (
     <Row role="status" aria-live="polite" style={styles.strip}>
       <Icon name="cloud-offline-outline" size={16} color="waiting" />
-      <AppText variant="small" color="waiting">
+      <AppText tight variant="caption" color="waiting">
         You’re offline. This may be out of date.
       </AppText>
     </Row>

@@ -1,5 +1,9 @@
 import { type ReactElement, type ReactNode, useId } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  type CSSAnimationProperties,
+  useReducedMotion,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
@@ -10,6 +14,12 @@ import { AppText, RoundButton, Row } from '../ui';
 import { AboveKeyboard } from './AboveKeyboard';
 import { ScrollBody } from './ScrollBody';
 import { useFrontOfStack } from './sheetStack';
+
+const RISE: CSSAnimationProperties = {
+  animationName: { from: { transform: [{ translateY: 64 }] } },
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+};
 
 interface Props {
   title: string;
@@ -30,6 +40,7 @@ export function Sheet({
   children,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const still = useReducedMotion();
   const id = useId();
   // A tapped notice can put another screen in front. The sheet waits for its own.
   const showing = useIsFocused();
@@ -56,13 +67,14 @@ export function Sheet({
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <View
+        <Animated.View
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             tall && styles.tall,
+            !still && RISE,
             { paddingBottom: bottom + spacing.md },
           ]}
         >
@@ -74,7 +86,7 @@ export function Sheet({
           </Row>
           <ScrollBody>{children}</ScrollBody>
           {!!footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Animated.View>
       </AboveKeyboard>
     </Portal>
   );

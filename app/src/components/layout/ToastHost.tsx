@@ -26,20 +26,28 @@ function ToastCard({ tone, title, text, action }: ToastContent): ReactElement {
   return (
     <Row role="alert" style={[styles.card, styles.toast]}>
       <Icon {...LOOKS[tone]} />
-      <Column grow>
-        {!!title && <AppText variant="strong">{title}</AppText>}
-        <AppText variant="small">{text}</AppText>
-      </Column>
-      {action && (
-        <PillButton
-          kind="link"
-          label={action.label}
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        />
-      )}
+      <Row wrap grow style={styles.words}>
+        <Column roomy>
+          {!!title && (
+            <AppText tight variant="strong">
+              {title}
+            </AppText>
+          )}
+          <AppText tight variant="small">
+            {text}
+          </AppText>
+        </Column>
+        {action && (
+          <PillButton
+            kind="link"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
       <RoundButton icon="close" label="Dismiss" onPress={hideToast} />
     </Row>
   );
@@ -84,5 +92,6 @@ const styles = StyleSheet.create({
     boxShadow: `0 8px 24px ${colors.scrim}`,
   },
   toast: { alignSelf: 'stretch', paddingLeft: spacing.md },
+  words: { gap: 0 },
   banner: { position: 'absolute', left: 0, right: 0 },
 });

@@ -50,10 +50,10 @@ export function NoticeBanner({
       <Tappable aria-label={spoken} onPress={open} style={styles.content}>
         <IconDisc icon={ICONS[type]} />
         <Column grow>
-          <AppText variant="strong" numberOfLines={2}>
+          <AppText tight variant="strong" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="small" color="muted" numberOfLines={2}>
+          <AppText tight variant="small" color="muted" numberOfLines={2}>
             {body}
           </AppText>
         </Column>

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { discardQueued, queueDone, useQueuedDone } from '../../store/sendQueue';
-import { Column, FieldProblem, PillButton, Row } from '../ui';
-import { FactLine } from './FactLine';
+import { Column, FactLine, FieldProblem, PillButton, Row } from '../ui';
 
 interface Props {
   sessionId: string;

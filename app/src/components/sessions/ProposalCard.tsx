@@ -5,9 +5,16 @@ import type { Session } from '@repfellow/contract';
 
 import { useSession } from '../../store/sessions';
 import { colors, spacing } from '../../theme';
-import { AppText, Panel, PillButton, Row, Spinner, Tappable } from '../ui';
-import { FactLine } from './FactLine';
-import { SessionActions } from './SessionActions';
+import {
+  AppText,
+  FactLine,
+  Panel,
+  PillButton,
+  Row,
+  Spinner,
+  Tappable,
+} from '../ui';
+import { SessionActions, SessionNews } from './SessionActions';
 import { SessionTime } from './SessionTime';
 import { StandingPill } from './StandingPill';
 import { useStanding } from './useStanding';
@@ -62,6 +69,7 @@ function LoadedCard({ session }: { session: Session }): ReactElement {
           </AppText>
         )}
       </Tappable>
+      <SessionNews session={session} />
       <SessionActions session={session} />
     </Panel>
   );

@@ -28,6 +28,16 @@ function useIsOpen(action: SessionAction, session: Session): boolean {
   return useFromNow((now) => openActions(session, id, now).includes(action));
 }
 
+/** What the buttons answer to: a suggested time, or the deadline for a Done. */
+export function SessionNews({ session }: { session: Session }): ReactElement {
+  return (
+    <>
+      <PendingMove session={session} />
+      <DoneDeadline session={session} />
+    </>
+  );
+}
+
 /** A button for each step that the session's state machine allows me now. */
 export function SessionActions({ session, brief }: Props): ReactElement {
   const canAnswer = useIsOpen('confirm', session);
@@ -37,8 +47,6 @@ export function SessionActions({ session, brief }: Props): ReactElement {
 
   return (
     <>
-      <PendingMove session={session} />
-      <DoneDeadline session={session} />
       <DoneButton sessionId={session.id} allowed={canMarkDone} />
       {canAnswer && <AnswerButtons session={session} />}
       {!brief && (canMove || canCancel) && (

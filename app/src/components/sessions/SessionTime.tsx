@@ -3,7 +3,7 @@ import type { Session } from '@repfellow/contract';
 
 import { useFromNow } from '../../store/clock';
 import { showSeries, showSpan, zoneNote } from '../../utils/sessionTimes';
-import { FactLine } from './FactLine';
+import { FactLine } from '../ui';
 
 export function SessionTime({ session }: { session: Session }): ReactElement {
   const series = useFromNow((now) => showSeries(session, now));

@@ -49,7 +49,7 @@ export function StartSheet({
       footer={
         <>
           {note && (
-            <AppText variant="small" color="muted" center>
+            <AppText tight variant="small" color="muted" center>
               {note}
             </AppText>
           )}

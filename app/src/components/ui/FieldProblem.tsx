@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Row } from './Flex';
@@ -17,7 +17,7 @@ export function FieldProblem({
 
   if (!message) return null;
   return (
-    <Row gap="xs" role="alert">
+    <Row gap="xs" role="alert" style={styles.line}>
       <Icon name="alert-circle" size={16} color="error" />
       <AppText variant="small" color="error">
         {message}
@@ -25,3 +25,7 @@ export function FieldProblem({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { maxWidth: '100%' },
+});

@@ -38,10 +38,26 @@ export function Row({
   );
 }
 
-export function Column({ gap, grow, style, ...rest }: Props): ReactElement {
+interface ColumnProps extends Props {
+  /** Grows, and in a row that wraps takes a line of its own before its text gets cramped. */
+  roomy?: boolean;
+}
+
+export function Column({
+  gap,
+  grow,
+  roomy,
+  style,
+  ...rest
+}: ColumnProps): ReactElement {
   return (
     <View
-      style={[gap && { gap: spacing[gap] }, grow && styles.grow, style]}
+      style={[
+        gap && { gap: spacing[gap] },
+        grow && styles.grow,
+        roomy && styles.roomy,
+        style,
+      ]}
       {...rest}
     />
   );
@@ -52,4 +68,5 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   apart: { justifyContent: 'space-between' },
   grow: { flex: 1 },
+  roomy: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -15,6 +15,8 @@ interface RowContent {
   leading?: ReactNode;
   trailing?: ReactNode;
   danger?: boolean;
+  /** Under the text, such as a pill. */
+  children?: ReactNode;
 }
 
 function RowBody({
@@ -24,6 +26,7 @@ function RowBody({
   leading,
   trailing,
   danger,
+  children,
 }: RowContent): ReactElement {
   return (
     <Row style={styles.row}>
@@ -39,6 +42,7 @@ function RowBody({
             {detail}
           </AppText>
         )}
+        {children}
       </Column>
       {trailing}
     </Row>

@@ -57,7 +57,7 @@ export function PillButton({
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
-      <AppText variant="strong" color={ink} center>
+      <AppText variant="button" color={ink} center>
         {label}
       </AppText>
     </Tappable>
@@ -67,6 +67,7 @@ export function PillButton({
 const styles = StyleSheet.create({
   pill: {
     minHeight: 48,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

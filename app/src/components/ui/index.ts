@@ -5,6 +5,7 @@ export { BoundTextField } from './BoundTextField';
 export { Chip } from './Chip';
 export { ChipGroup, SeveralChips } from './ChipGroup';
 export { CountDot } from './CountDot';
+export { FactLine } from './FactLine';
 export { fieldBox, FieldFrame } from './FieldFrame';
 export { FieldProblem } from './FieldProblem';
 export { Column, Row } from './Flex';

@@ -34,7 +34,9 @@ export function InviteScreen(): ReactElement {
       }
     >
       <Column gap="sm">
-        <AppText variant="title">Bring someone you know</AppText>
+        <AppText role="heading" variant="title">
+          Bring someone you know
+        </AppText>
         <AppText color="muted">
           Your link opens your profile from any city, even while others can’t
           find you. They send a request, and you decide.

@@ -37,7 +37,7 @@ export function MeScreen(): ReactElement {
         <AudienceRow />
         <ListRow
           icon="person-add-outline"
-          title="Invite a partner"
+          title="Invite a friend"
           onPress={() => navigate('Invite')}
         />
         {role === 'moderator' && (

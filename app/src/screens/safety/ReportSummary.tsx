@@ -32,7 +32,9 @@ export function ReportSummary({ report, brief }: Props): ReactElement {
       <Row gap="md">
         <Portrait person={report.target} />
         <Column gap="xs" grow>
-          <AppText variant="strong">{report.target.displayName}</AppText>
+          <AppText tight variant="strong">
+            {report.target.displayName}
+          </AppText>
           <Row gap="xs" wrap>
             <InfoPill
               tone="tint"

@@ -6,6 +6,8 @@ import Constants from 'expo-constants';
 import { Screen, TopBar } from '../../components/layout';
 import {
   AppText,
+  Column,
+  FactLine,
   Icon,
   ListRow,
   Panel,
@@ -16,36 +18,36 @@ import { showFailure } from '../../services/toasts';
 const READERS = [
   {
     icon: 'people-outline',
-    title: 'Members who can find you',
+    text: 'Members who can find you',
     detail:
       'Your name, age, city, gym, goals, level, styles, schedule, bio and photos. Also Ready Today, how many sessions you completed, and roughly when you were last active.',
   },
   {
     icon: 'chatbubbles-outline',
-    title: 'Each buddy',
+    text: 'Each buddy',
     detail:
       'Your messages and sessions with them, and when you are typing or have read theirs.',
   },
   {
     icon: 'shield-outline',
-    title: 'Moderators',
+    text: 'Moderators',
     detail: `After a report: who sent it, the reported profile, and the last ${LIMITS.reportMessages} messages between the two.`,
   },
   {
     icon: 'lock-closed-outline',
-    title: 'No other member',
+    text: 'No other member',
     detail:
       'Your email, your points, whom you skipped or blocked, and the token that lets us notify your phone. Your gender is not shown, and serves only “Who can find me”.',
   },
   {
     icon: 'cloud-outline',
-    title: 'Apple and Google',
+    text: 'Apple and Google',
     detail:
       'Notifications reach your phone through them, and Google draws the maps. Repfellow never reads your location, and has no ads or trackers.',
   },
   {
     icon: 'trash-outline',
-    title: 'After you delete your account',
+    text: 'After you delete your account',
     detail:
       'Your email, profile and photos are erased. Messages, past sessions and reports stay, under “Former member”.',
   },
@@ -78,10 +80,12 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen header={<TopBar title="About" />}>
       <SectionName>What we collect, and who sees it</SectionName>
-      <Panel rows>
-        {READERS.map((reader) => (
-          <ListRow key={reader.title} {...reader} />
-        ))}
+      <Panel>
+        <Column gap="md">
+          {READERS.map((reader) => (
+            <FactLine key={reader.text} {...reader} />
+          ))}
+        </Column>
       </Panel>
 
       <SectionName>Credits</SectionName>

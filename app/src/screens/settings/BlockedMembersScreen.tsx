@@ -3,11 +3,13 @@ import type { BlockedMember } from '@repfellow/contract';
 
 import { Screen, TopBar } from '../../components/layout';
 import {
+  AppText,
   BlankSlate,
-  ListRow,
+  Column,
   PagedList,
   Panel,
   PillButton,
+  Row,
 } from '../../components/ui';
 import { useAttempt } from '../../hooks/useAttempt';
 import { services } from '../../services';
@@ -41,19 +43,22 @@ export function BlockedMembersScreen(): ReactElement {
         query={useBlockedMembers()}
         keyOf={({ id }) => id}
         renderItem={(member) => (
-          <Panel rows>
-            <ListRow
-              title={member.displayName}
-              detail={`Blocked ${showMoment(member.blockedAt, { dateStyle: 'medium' })}`}
-              trailing={
-                <PillButton
-                  kind="link"
-                  label="Unblock"
-                  aria-label={`Unblock ${member.displayName}`}
-                  onPress={() => askToUnblock(member)}
-                />
-              }
-            />
+          <Panel>
+            <Row wrap>
+              <Column roomy>
+                <AppText>{member.displayName}</AppText>
+                <AppText variant="small" color="muted">
+                  Blocked{' '}
+                  {showMoment(member.blockedAt, { dateStyle: 'medium' })}
+                </AppText>
+              </Column>
+              <PillButton
+                kind="link"
+                label="Unblock"
+                aria-label={`Unblock ${member.displayName}`}
+                onPress={() => askToUnblock(member)}
+              />
+            </Row>
           </Panel>
         )}
         empty={

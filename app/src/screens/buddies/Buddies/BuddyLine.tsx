@@ -65,12 +65,13 @@ export function BuddyLine({ chat, onMenu }: Props): ReactElement {
           <Portrait person={user} size={PORTRAIT_SIZE} />
           <Column grow>
             <Row wrap style={styles.name}>
-              <AppText variant="strong" numberOfLines={1}>
+              <AppText tight variant="strong" numberOfLines={1}>
                 {user.displayName}
               </AppText>
               {ready && <ReadyChip until={user.readyTodayUntil} />}
             </Row>
             <AppText
+              tight
               variant="small"
               color={unreadCount > 0 ? 'text' : 'muted'}
               numberOfLines={1}
@@ -79,7 +80,7 @@ export function BuddyLine({ chat, onMenu }: Props): ReactElement {
             </AppText>
           </Column>
           <Column gap="xs" style={styles.trailing}>
-            <AppText variant="caption" color="muted">
+            <AppText tight variant="caption" color="muted">
               {when}
             </AppText>
             <CountDot count={unreadCount} />
@@ -90,7 +91,7 @@ export function BuddyLine({ chat, onMenu }: Props): ReactElement {
           onPress={() => onMenu(chat)}
           style={styles.more}
         >
-          <Icon name="ellipsis-vertical" size={18} color="muted" />
+          <Icon name="ellipsis-horizontal" color="muted" />
         </Tappable>
       </View>
       {ready && (

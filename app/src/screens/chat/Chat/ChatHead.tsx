@@ -5,7 +5,6 @@ import type { ChatSummary } from '@repfellow/contract';
 
 import { TopBar } from '../../../components/layout';
 import { Portrait } from '../../../components/people/Portrait';
-import { ReadyChip } from '../../../components/people/ReadyChip';
 import {
   AppText,
   Column,
@@ -14,6 +13,7 @@ import {
   Tappable,
 } from '../../../components/ui';
 import { useBuddyMenu } from '../../../hooks/useBuddyMenu';
+import { useIsAhead } from '../../../store/clock';
 import { usePartnerTyping } from './useTyping';
 
 export function ChatHead({ chat }: { chat: ChatSummary }): ReactElement {
@@ -21,6 +21,7 @@ export function ChatHead({ chat }: { chat: ChatSummary }): ReactElement {
   const navigation = useNavigation();
   const openMenu = useBuddyMenu();
   const typing = usePartnerTyping(chatId, user.id);
+  const ready = useIsAhead(user.readyTodayUntil) && open;
 
   const person = (
     <Row style={styles.person}>
@@ -29,15 +30,11 @@ export function ChatHead({ chat }: { chat: ChatSummary }): ReactElement {
         <AppText tight role="heading" variant="strong" numberOfLines={1}>
           {user.displayName}
         </AppText>
-        <Row>
-          {typing ? (
-            <AppText tight variant="caption" color="muted">
-              typing…
-            </AppText>
-          ) : (
-            open && <ReadyChip until={user.readyTodayUntil} />
-          )}
-        </Row>
+        {(typing || ready) && (
+          <AppText tight variant="caption" color={typing ? 'muted' : 'good'}>
+            {typing ? 'typing…' : 'Ready Today'}
+          </AppText>
+        )}
       </Column>
     </Row>
   );
@@ -69,6 +66,6 @@ export function ChatHead({ chat }: { chat: ChatSummary }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // As tall with the chip as without, so that typing moves nothing.
+  // As tall with a second line as without, so that typing moves nothing.
   person: { minHeight: 48, gap: 12 },
 });

@@ -24,6 +24,7 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
   const signalTyping = useTypingSignal(chatId);
   const length = countCharacters(draft.trim());
   const checked = CLIENT_EVENTS.message.shape.text.safeParse(draft);
+  const problem = length > 0 && checked.error?.issues[0]?.message;
 
   function write(text: string): void {
     setDraft(text);
@@ -39,22 +40,23 @@ export function Composer({ chatId }: { chatId: string }): ReactElement {
   return (
     <>
       <Row wrap apart>
-        <Chip
-          selected
-          role="button"
-          icon="calendar"
-          label="Plan workout"
-          onPress={() => navigation.navigate('SessionEditor', { chatId })}
-        />
+        {problem ? (
+          <FieldProblem message={problem} />
+        ) : (
+          <Chip
+            selected
+            role="button"
+            icon="calendar"
+            label="Plan workout"
+            onPress={() => navigation.navigate('SessionEditor', { chatId })}
+          />
+        )}
         {length >= COUNTER_FROM && (
-          <AppText variant="caption" color={checked.error ? 'error' : 'muted'}>
+          <AppText tight variant="caption" color={problem ? 'error' : 'muted'}>
             {length} / {LIMITS.message}
           </AppText>
         )}
       </Row>
-      {length > 0 && (
-        <FieldProblem message={checked.error?.issues[0]?.message} />
-      )}
       <Row style={styles.line}>
         <View style={styles.box}>
           {/* An unseen copy of the draft makes the box grow with it. */}
@@ -86,7 +88,7 @@ const styles = StyleSheet.create({
   line: { alignItems: 'flex-end' },
   box: {
     flex: 1,
-    maxHeight: TOUCH_SIZE * 3,
+    maxHeight: TOUCH_SIZE * 2.5,
     overflow: 'hidden',
     borderRadius: TOUCH_SIZE / 2,
     borderWidth: 1,

@@ -79,6 +79,7 @@ export function Thread({ chatId, chat, messages, query }: Props): ReactElement {
     <FlatList
       ref={list}
       inverted
+      tabIndex={0}
       data={[...queued, ...messages]}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (

@@ -72,7 +72,7 @@ export const CandidateCard = memo(function CandidateCard({
           {!!otherCity && <InfoPill icon="navigate" label={otherCity} />}
         </Row>
       </Tappable>
-      <Row style={styles.actions}>
+      <Row wrap style={styles.actions}>
         <PillButton
           kind="plain"
           label="Skip"

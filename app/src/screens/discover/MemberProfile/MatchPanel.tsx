@@ -11,6 +11,7 @@ import {
   type IconName,
   Panel,
   Row,
+  SectionName,
 } from '../../../components/ui';
 import {
   counted,
@@ -70,10 +71,8 @@ export function MatchPanel({
 }): ReactElement {
   return (
     <Panel>
-      <Row>
-        <AppText role="heading" variant="strong" grow>
-          Why you match
-        </AppText>
+      <Row wrap apart>
+        <SectionName>Why you match</SectionName>
         <AppText variant="strong" color="accent">
           {member.score} of 100
         </AppText>

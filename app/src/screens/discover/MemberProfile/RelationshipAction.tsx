@@ -39,10 +39,10 @@ export function RelationshipAction({
       )}
       {relationship.kind === 'request_received' && (
         <>
-          <AppText variant="small" color="muted" center>
+          <AppText tight variant="small" color="muted" center>
             {member.displayName} sent you a request.
           </AppText>
-          <Row>
+          <Row wrap>
             <PillButton
               kind="plain"
               label="Decline"

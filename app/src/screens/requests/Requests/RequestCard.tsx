@@ -55,12 +55,12 @@ export function RequestCard({ request, box }: Props): ReactElement {
           <Portrait person={user} />
           <Column grow>
             <Row wrap style={styles.name}>
-              <AppText variant="strong" numberOfLines={2}>
+              <AppText tight variant="strong" numberOfLines={2}>
                 {user.displayName}
               </AppText>
               <ReadyChip until={user.readyTodayUntil} />
             </Row>
-            <AppText variant="small" color="muted">
+            <AppText tight variant="small" color="muted">
               {facts.filter(Boolean).join(' · ')}
             </AppText>
           </Column>

@@ -32,7 +32,11 @@ export function PointRow({ entry, first, last }: Props): ReactElement {
             : title
         }
         detail={day}
-        trailing={<AppText variant="strong">+{entry.points}</AppText>}
+        trailing={
+          <AppText tight variant="strong">
+            +{entry.points}
+          </AppText>
+        }
       />
     </Panel>
   );
@@ -46,8 +50,8 @@ const styles = StyleSheet.create({
   },
   joinedBelow: {
     paddingBottom: 0,
-    // Closes the gap that the list leaves between rows.
-    marginBottom: -spacing.sm,
+    // Closes the gap that the list leaves between rows, and the point that it may round to.
+    marginBottom: -spacing.sm - 1,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },

@@ -17,7 +17,11 @@ export function WaysToEarn(): ReactElement {
               key={reason}
               {...look}
               detail={terms}
-              trailing={<AppText variant="strong">+{POINTS[reason]}</AppText>}
+              trailing={
+                <AppText tight variant="strong">
+                  +{POINTS[reason]}
+                </AppText>
+              }
             />
           );
         })}

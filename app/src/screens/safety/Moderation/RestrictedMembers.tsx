@@ -72,7 +72,9 @@ function RestrictionCard({
       <Row gap="md">
         <Portrait person={member} />
         <Column grow>
-          <AppText variant="strong">{member.displayName}</AppText>
+          <AppText tight variant="strong">
+            {member.displayName}
+          </AppText>
           <AppText
             variant="small"
             color={member.status === 'suspended' ? 'error' : 'waiting'}

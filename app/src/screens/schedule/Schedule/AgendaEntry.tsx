@@ -4,7 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Session } from '@repfellow/contract';
 
 import { Portrait } from '../../../components/people/Portrait';
-import { SessionActions } from '../../../components/sessions/SessionActions';
+import {
+  SessionActions,
+  SessionNews,
+} from '../../../components/sessions/SessionActions';
 import { StandingPill } from '../../../components/sessions/StandingPill';
 import { AppText, Column, Panel, Row, Tappable } from '../../../components/ui';
 import { spacing } from '../../../theme';
@@ -46,21 +49,21 @@ export function AgendaEntry({
             <StandingPill session={session} />
           </Row>
         )}
-        <Row gap="md" style={styles.top}>
+        <Row wrap gap="md" style={styles.top}>
           <Column gap="xs">
             <AppText variant="strong">{showTime(startAt, timeZone)}</AppText>
             <AppText variant="small" color="muted">
               {session.durationMin} min
             </AppText>
           </Column>
-          <Column gap="xs" grow>
+          <Column gap="xs" roomy>
             <Row wrap gap="xs" apart>
               <AppText variant="strong">{workoutType}</AppText>
               {!dated && <StandingPill session={session} />}
             </Row>
             <Row gap="xs" style={styles.top}>
               <Portrait person={partner} size={20} />
-              <AppText variant="small" color="muted">
+              <AppText variant="small" color="muted" numberOfLines={3}>
                 {partner.displayName}
                 {gym && ` · ${gym.name}`}
               </AppText>
@@ -74,6 +77,7 @@ export function AgendaEntry({
         )}
         <EntryPills session={session} answerable={answerable} />
       </Tappable>
+      {answerable && <SessionNews session={session} />}
       {answerable && <SessionActions session={session} brief />}
       {children}
     </Panel>
@@ -82,5 +86,5 @@ export function AgendaEntry({
 
 const styles = StyleSheet.create({
   facts: { gap: spacing.sm },
-  top: { alignItems: 'flex-start' },
+  top: { alignItems: 'flex-start', rowGap: spacing.xs },
 });

@@ -3,7 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { Session } from '@repfellow/contract';
 import { parseISO } from 'date-fns';
 
-import { AppText, BlankSlate, PillButton, Row } from '../../../components/ui';
+import {
+  BlankSlate,
+  PillButton,
+  Row,
+  SectionName,
+} from '../../../components/ui';
 import { showDayHeading } from '../../../utils/dates';
 import { dayOf } from '../../../utils/sessionTimes';
 import { AgendaEntry } from './AgendaEntry';
@@ -24,10 +29,10 @@ export function OneDay({ day, today, thisWeek, onClose }: Props): ReactElement {
 
   return (
     <>
-      <Row>
-        <AppText role="heading" variant="strong" grow>
+      <Row wrap apart>
+        <SectionName>
           {showDayHeading(parseISO(day), parseISO(today))}
-        </AppText>
+        </SectionName>
         <PillButton kind="link" label="Show all" onPress={onClose} />
       </Row>
       {sessions.map((session) => (

@@ -7,15 +7,17 @@ export function WeeklyGoal({ completed }: { completed: number }): ReactElement {
   const reached = completed >= WEEKLY_GOAL;
   return (
     <Panel>
-      <Row gap="xs">
-        <AppText grow>
+      <Row wrap apart gap="xs">
+        <AppText>
           {reached ? completed : `${completed} of ${WEEKLY_GOAL}`} sessions this
           week
         </AppText>
-        {reached && <Icon name="checkmark-circle" size={16} color="good" />}
-        <AppText variant="badge" color={reached ? 'good' : 'accent'}>
-          +{POINTS.streak_week} points
-        </AppText>
+        <Row gap="xs">
+          {reached && <Icon name="checkmark-circle" size={16} color="good" />}
+          <AppText variant="badge" color={reached ? 'good' : 'accent'}>
+            +{POINTS.streak_week} points
+          </AppText>
+        </Row>
       </Row>
       <StepBar
         label="Sessions completed this week"

@@ -2,10 +2,16 @@ import type { ReactElement } from 'react';
 import { isUpcoming, type Session } from '@repfellow/contract';
 
 import { GymCard } from '../../../components/places/GymCard';
-import { FactLine } from '../../../components/sessions/FactLine';
+import { SessionNews } from '../../../components/sessions/SessionActions';
 import { SessionTime } from '../../../components/sessions/SessionTime';
 import { StandingPill } from '../../../components/sessions/StandingPill';
-import { AppText, Panel, PillButton, Row } from '../../../components/ui';
+import {
+  AppText,
+  FactLine,
+  Panel,
+  PillButton,
+  Row,
+} from '../../../components/ui';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { services } from '../../../services';
 import { useFromNow } from '../../../store/clock';
@@ -32,6 +38,7 @@ export function SessionFactsheet({
         </AppText>
         <StandingPill session={session} />
       </Row>
+      <SessionNews session={session} />
       <Panel>
         <SessionTime session={session} />
         {!!notes && <FactLine icon="document-text-outline" text={notes} />}

@@ -4,7 +4,13 @@ import { Screen, TopBar } from '../../../components/layout';
 import { FindPartnersButton } from '../../../components/people/FindPartnersButton';
 import { Portrait } from '../../../components/people/Portrait';
 import { ReadyChip } from '../../../components/people/ReadyChip';
-import { BlankSlate, ListRow, PagedList, Panel } from '../../../components/ui';
+import {
+  BlankSlate,
+  ListRow,
+  PagedList,
+  Panel,
+  Row,
+} from '../../../components/ui';
 import { useBuddies } from '../../../store/buddies';
 
 export function BuddyChoice({
@@ -22,9 +28,12 @@ export function BuddyChoice({
             <ListRow
               title={user.displayName}
               leading={<Portrait person={user} size={44} />}
-              trailing={<ReadyChip until={user.readyTodayUntil} />}
               onPress={() => onPick(chatId)}
-            />
+            >
+              <Row>
+                <ReadyChip until={user.readyTodayUntil} />
+              </Row>
+            </ListRow>
           </Panel>
         )}
         empty={

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../theme';
-import { AppText, Column, Icon, type IconName, Row } from '../ui';
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
+import { Icon, type IconName } from './Icon';
 
 interface Props {
   icon: IconName;
@@ -17,7 +20,7 @@ export function FactLine({
   detail,
 }: Props): ReactElement {
   return (
-    <Row>
+    <Row style={styles.line}>
       <Icon name={icon} color={color} />
       <Column grow>
         <AppText>{text}</AppText>
@@ -30,3 +33,7 @@ export function FactLine({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+});
