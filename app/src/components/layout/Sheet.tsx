@@ -15,11 +15,11 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { ScrollBody } from './ScrollBody';
 import { useFrontOfStack } from './sheetStack';
 
-const RISE: CSSAnimationProperties = {
+const RISE = {
   animationName: { from: { transform: [{ translateY: 64 }] } },
-  animationDuration: 180,
+  animationDuration: '180ms',
   animationTimingFunction: 'ease-out',
-};
+} satisfies CSSAnimationProperties;
 
 interface Props {
   title: string;

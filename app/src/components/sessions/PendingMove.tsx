@@ -35,7 +35,7 @@ export function PendingMove({
         <AppText variant="strong">
           {showStart(pendingMove.startAt, timeZone)}
         </AppText>
-        {note && (
+        {!!note && (
           <AppText variant="small" color="muted">
             {note}
           </AppText>

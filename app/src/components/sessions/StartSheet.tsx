@@ -48,7 +48,7 @@ export function StartSheet({
       onClose={onClose}
       footer={
         <>
-          {note && (
+          {!!note && (
             <AppText tight variant="small" color="muted" center>
               {note}
             </AppText>
@@ -63,7 +63,7 @@ export function StartSheet({
         </>
       }
     >
-      {intro && <AppText color="muted">{intro}</AppText>}
+      {!!intro && <AppText color="muted">{intro}</AppText>}
       <SuggestedStarts
         starts={suggestions}
         timeZone={place.timeZone}

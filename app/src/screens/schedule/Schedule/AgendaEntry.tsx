@@ -70,7 +70,7 @@ export function AgendaEntry({
             </Row>
           </Column>
         </Row>
-        {note && (
+        {!!note && (
           <AppText variant="small" color="muted">
             {note}
           </AppText>
