@@ -20,14 +20,14 @@ import { watchNetwork } from './store/connection';
 import { watchInviteLinks } from './store/invites';
 import { restoreLogin } from './store/login';
 import { queryClient } from './store/queries';
-import { colors } from './theme';
+import { palette } from './theme';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
   colors: {
     ...DarkTheme.colors,
-    primary: colors.accent,
-    background: colors.background,
+    primary: palette.accent,
+    background: palette.background,
     card: 'transparent',
   },
 };
@@ -68,5 +68,5 @@ export function Repfellow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  app: { flex: 1, backgroundColor: colors.background },
+  app: { flex: 1, backgroundColor: palette.background },
 });

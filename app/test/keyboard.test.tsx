@@ -13,7 +13,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Screen, Sheet } from '../src/components/layout';
 import { PillButton, TextField } from '../src/components/ui';
 import { Composer } from '../src/screens/chat/Chat/Composer';
-import { spacing } from '../src/theme';
+import { space } from '../src/theme';
 import { openKeyboard } from './support/member';
 
 const HEIGHT = 844;
@@ -59,7 +59,7 @@ async function show(frame) {
 }
 
 /** Jest has no layout, so this adds up the padding around the Send button. */
-function space(side: 'paddingTop' | 'paddingBottom') {
+function padding(side: 'paddingTop' | 'paddingBottom') {
   let total = 0;
   let view = screen.getByRole('button', { name: 'Send' });
   while ((view = view.parent))
@@ -74,11 +74,11 @@ test.each(Object.keys(FRAMES))(
   '%s clears the status bar, and its action sits just above the home bar or the keyboard',
   async (frame) => {
     await show(frame);
-    expect(space('paddingTop')).toBeGreaterThan(INSETS.top);
-    expect(space('paddingBottom')).toBe(INSETS.bottom + spacing.md);
+    expect(padding('paddingTop')).toBeGreaterThan(INSETS.top);
+    expect(padding('paddingBottom')).toBe(INSETS.bottom + space.md);
 
     await openKeyboard(HEIGHT - KEYBOARD);
-    expect(space('paddingBottom')).toBe(KEYBOARD + spacing.md);
+    expect(padding('paddingBottom')).toBe(KEYBOARD + space.md);
   }
 );
 

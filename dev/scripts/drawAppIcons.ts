@@ -2,7 +2,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 
-import { colors } from '../../app/src/theme/colors';
+import { palette } from '../../app/src/theme/palette';
 import { PROJECT_ROOT } from '../src/server/environment';
 
 /** Two people who hold one bar: their heads and bodies are a barbell's plates. */
@@ -14,13 +14,13 @@ function mark(color: string, scale: number): string {
 const PICTURES = {
   icon: [
     1024,
-    `<rect x="-512" y="-512" width="1024" height="1024" fill="${colors.accent}"/>${mark(colors.onAccent, 1)}`,
+    `<rect x="-512" y="-512" width="1024" height="1024" fill="${palette.accent}"/>${mark(palette.onAccent, 1)}`,
   ],
   splash: [
     512,
-    `<circle r="512" fill="${colors.accent}"/>${mark(colors.onAccent, 0.9)}`,
+    `<circle r="512" fill="${palette.accent}"/>${mark(palette.onAccent, 0.9)}`,
   ],
-  'mark-dark': [1024, mark(colors.onAccent, 0.65)],
+  'mark-dark': [1024, mark(palette.onAccent, 0.65)],
   notification: [96, mark('#fff', 1.3)],
 } as const;
 

@@ -2,10 +2,10 @@ import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 
-import { spacing } from '../theme';
+import { space } from '../theme';
 
 /** The space that keeps content clear of the tab bar or the home bar. */
 export function useBottomClearance(): number {
   const { bottom } = useSafeAreaInsets();
-  return (useContext(BottomTabBarHeightContext) ?? bottom) + spacing.md;
+  return (useContext(BottomTabBarHeightContext) ?? bottom) + space.md;
 }

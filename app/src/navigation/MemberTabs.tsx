@@ -16,7 +16,7 @@ import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { useUnreadCount } from '../store/buddies';
 import { useIncomingCount } from '../store/requests';
 import { useWaitingCount } from '../store/sessions';
-import { colors, radius, spacing } from '../theme';
+import { corners, palette, space } from '../theme';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -67,8 +67,8 @@ export function MemberTabs(): ReactElement {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.muted,
+        tabBarActiveTintColor: palette.accent,
+        tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: 'below-icon',
         // Five labels have no room to grow. iOS shows a large one on a long press.
         tabBarAllowFontScaling: false,
@@ -99,22 +99,22 @@ export function MemberTabs(): ReactElement {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    paddingTop: spacing.xs,
+    paddingTop: space.xs,
     borderTopWidth: 0,
     elevation: 0,
   },
   glass: {
     overflow: 'hidden',
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
+    borderTopLeftRadius: corners.xl,
+    borderTopRightRadius: corners.xl,
   },
-  tint: { flex: 1, backgroundColor: colors.glass },
+  tint: { flex: 1, backgroundColor: palette.glass },
   label: { fontSize: 12, lineHeight: 16 },
   badge: {
     top: -4,
     end: -12,
-    color: colors.onAccent,
-    backgroundColor: colors.accent,
+    color: palette.onAccent,
+    backgroundColor: palette.accent,
     fontSize: 11,
     fontWeight: '700',
   },

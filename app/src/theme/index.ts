@@ -1,3 +1,3 @@
-export { type ColorName, colors } from './colors';
-export { radius, spacing, TOUCH_SIZE } from './metrics';
-export { MAX_TEXT_SCALE, TIGHT_TEXT_SCALE, typography } from './typography';
+export { corners, space, TOUCH_SIZE } from './metrics';
+export { type ColorName, palette } from './palette';
+export { MAX_TEXT_SCALE, TIGHT_TEXT_SCALE, typeScale } from './typeScale';

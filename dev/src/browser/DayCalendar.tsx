@@ -8,7 +8,7 @@ import {
   Row,
   Tappable,
 } from '@repfellow/app/src/components/ui';
-import { colors, radius, TOUCH_SIZE } from '@repfellow/app/src/theme';
+import { corners, palette, TOUCH_SIZE } from '@repfellow/app/src/theme';
 import { showMoment } from '@repfellow/app/src/utils/dates';
 import {
   addDays,
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     height: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
+    borderRadius: corners.pill,
   },
-  selected: { backgroundColor: colors.accent },
+  selected: { backgroundColor: palette.accent },
 });

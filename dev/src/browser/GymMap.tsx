@@ -2,7 +2,7 @@ import type { MouseEvent, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@repfellow/app/src/components/ui';
 import type { GymMapProps } from '@repfellow/app/src/services/map';
-import { colors, radius, spacing } from '@repfellow/app/src/theme';
+import { corners, palette, space } from '@repfellow/app/src/theme';
 
 const PIXELS_PER_DEGREE = 5000;
 const STREET_OFFSETS = [
@@ -59,17 +59,17 @@ function StreetPlan(): ReactElement {
     <g transform="rotate(-14)" fill="none">
       <path
         d="M-131 -84h85v102h-85zM108 -46h89v64h-89z"
-        fill={colors.goodTint}
+        fill={palette.goodTint}
       />
-      <path d={STREETS} stroke={colors.line} strokeWidth={4} />
+      <path d={STREETS} stroke={palette.line} strokeWidth={4} />
       <path
         d="M-300 20C-160 10-120 110 10 92S190 60 300 130"
-        stroke={colors.background}
+        stroke={palette.background}
         strokeWidth={22}
       />
       <path
         d="M18 -300V300M-300 -84H-46L57 -46H300"
-        stroke={colors.line}
+        stroke={palette.line}
         strokeWidth={10}
       />
     </g>
@@ -78,24 +78,24 @@ function StreetPlan(): ReactElement {
 
 function PinMark({ x, y }: { x: number; y: number }): ReactElement {
   return (
-    <g transform={`translate(${x} ${y})`} fill={colors.accent}>
+    <g transform={`translate(${x} ${y})`} fill={palette.accent}>
       <circle r={18} opacity={0.2} />
       <path d="M0 0C-5-9-13-15-13-24a13 13 0 0 1 26 0C13-15 5-9 0 0z" />
-      <circle cy={-24} r={5} fill={colors.onAccent} />
+      <circle cy={-24} r={5} fill={palette.onAccent} />
     </g>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, backgroundColor: colors.raised },
+  map: { flex: 1, backgroundColor: palette.raised },
   note: {
     position: 'absolute',
-    left: spacing.sm,
-    bottom: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    left: space.sm,
+    bottom: space.sm,
+    paddingHorizontal: space.sm,
     paddingVertical: 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.glass,
+    borderRadius: corners.pill,
+    backgroundColor: palette.glass,
     pointerEvents: 'none',
   },
 });

@@ -2,7 +2,7 @@ import type { CSSProperties, ReactElement } from 'react';
 import { TZDate } from '@date-fns/tz';
 import { AppText, Column, Row } from '@repfellow/app/src/components/ui';
 import type { StartPickerProps } from '@repfellow/app/src/services/startPicker';
-import { colors, radius, typography } from '@repfellow/app/src/theme';
+import { corners, palette, typeScale } from '@repfellow/app/src/theme';
 import { showMoment } from '@repfellow/app/src/utils/dates';
 import { type DateValues, set } from 'date-fns';
 
@@ -80,14 +80,14 @@ const selectStyle: CSSProperties = {
   appearance: 'none',
   width: 76,
   height: 48,
-  border: `1px solid ${colors.line}`,
-  borderRadius: radius.md,
-  background: colors.card,
-  color: colors.text,
+  border: `1px solid ${palette.line}`,
+  borderRadius: corners.md,
+  background: palette.card,
+  color: palette.text,
   colorScheme: 'dark',
   cursor: 'pointer',
   fontFamily: 'system-ui',
-  fontSize: typography.strong.fontSize,
-  fontWeight: typography.strong.fontWeight,
+  fontSize: typeScale.strong.fontSize,
+  fontWeight: typeScale.strong.fontWeight,
   textAlign: 'center',
 };

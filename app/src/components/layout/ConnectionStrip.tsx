@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useOnline } from '../../store/connection';
-import { colors, radius, spacing } from '../../theme';
+import { corners, palette, space } from '../../theme';
 import { AppText, Icon, Row } from '../ui';
 
 export function ConnectionStrip(): ReactElement | null {
@@ -19,11 +19,11 @@ export function ConnectionStrip(): ReactElement | null {
 
 const styles = StyleSheet.create({
   strip: {
-    marginHorizontal: spacing.md,
-    marginBottom: spacing.sm,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
     paddingHorizontal: 12,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.sm,
-    backgroundColor: colors.waitingTint,
+    paddingVertical: space.sm,
+    borderRadius: corners.sm,
+    backgroundColor: palette.waitingTint,
   },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LinearGradient } from 'expo-linear-gradient';
 
 import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { colors, spacing } from '../../theme';
+import { palette, space } from '../../theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { ConnectionStrip } from './ConnectionStrip';
 import { ScrollBody } from './ScrollBody';
@@ -33,16 +33,16 @@ export function Screen({
 
   return (
     <AboveKeyboard
-      style={[styles.screen, !bleed && { paddingTop: top + spacing.sm }]}
+      style={[styles.screen, !bleed && { paddingTop: top + space.sm }]}
     >
       <LinearGradient
-        colors={[colors.wash, colors.background]}
+        colors={[palette.wash, palette.background]}
         style={styles.wash}
       />
       {header}
       {!bleed && <ConnectionStrip />}
       {scroll ? (
-        <ScrollBody paddingBottom={footer ? spacing.md : clearance}>
+        <ScrollBody paddingBottom={footer ? space.md : clearance}>
           {children}
         </ScrollBody>
       ) : (
@@ -59,7 +59,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, backgroundColor: palette.background },
   wash: {
     position: 'absolute',
     top: 0,
@@ -70,8 +70,8 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
   },
 });

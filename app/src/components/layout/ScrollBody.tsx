@@ -13,10 +13,10 @@ import {
   type View,
 } from 'react-native';
 
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 
 /** For a field's label above it, and its counter or error below. */
-const MARGIN = spacing.xl;
+const MARGIN = space.xl;
 
 interface Props {
   paddingBottom?: number;
@@ -62,5 +62,5 @@ export function ScrollBody({ paddingBottom, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md },
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.md },
 });

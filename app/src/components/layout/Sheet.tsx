@@ -9,7 +9,7 @@ import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 
 import { useBackButton } from '../../hooks/useBackButton';
-import { colors, radius, spacing } from '../../theme';
+import { corners, palette, space } from '../../theme';
 import { AppText, RoundButton, Row } from '../ui';
 import { AboveKeyboard } from './AboveKeyboard';
 import { ScrollBody } from './ScrollBody';
@@ -57,7 +57,7 @@ export function Sheet({
         style={[
           StyleSheet.absoluteFill,
           styles.scrim,
-          { paddingTop: top + spacing.sm },
+          { paddingTop: top + space.sm },
           !showing && styles.waiting,
         ]}
       >
@@ -75,7 +75,7 @@ export function Sheet({
             styles.sheet,
             tall && styles.tall,
             !still && RISE,
-            { paddingBottom: bottom + spacing.md },
+            { paddingBottom: bottom + space.md },
           ]}
         >
           <Row style={styles.head}>
@@ -93,21 +93,21 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  scrim: { justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  scrim: { justifyContent: 'flex-end', backgroundColor: palette.scrim },
   waiting: { display: 'none' },
   sheet: {
     flexShrink: 1,
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
+    borderTopLeftRadius: corners.xl,
+    borderTopRightRadius: corners.xl,
     borderTopWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.background,
+    borderColor: palette.line,
+    backgroundColor: palette.background,
   },
   tall: { flex: 1 },
-  head: { padding: spacing.md, paddingBottom: spacing.sm },
+  head: { padding: space.md, paddingBottom: space.sm },
   footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.md,
   },
 });

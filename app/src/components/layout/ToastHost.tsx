@@ -6,7 +6,7 @@ import { create } from 'zustand';
 
 import { hideToast, type ToastContent } from '../../services/toasts';
 import { useFrontBanner } from '../../store/banners';
-import { colors, radius, spacing } from '../../theme';
+import { corners, palette, space } from '../../theme';
 import { NoticeBanner } from '../notices/NoticeBanner';
 import { AppText, Column, Icon, PillButton, RoundButton, Row } from '../ui';
 
@@ -59,7 +59,7 @@ const RENDERERS = {
 
 /** The top of the screen holds a toast or a notice's banner. The banner waits for the toast. */
 export function ToastHost(): ReactElement {
-  const top = useSafeAreaInsets().top + spacing.sm;
+  const top = useSafeAreaInsets().top + space.sm;
   const banner = useFrontBanner();
   const toastShowing = useToastShowing();
 
@@ -83,15 +83,15 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    marginHorizontal: spacing.sm,
-    padding: spacing.sm,
-    borderRadius: radius.lg,
+    marginHorizontal: space.sm,
+    padding: space.sm,
+    borderRadius: corners.lg,
     borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-    boxShadow: `0 8px 24px ${colors.scrim}`,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+    boxShadow: `0 8px 24px ${palette.scrim}`,
   },
-  toast: { alignSelf: 'stretch', paddingLeft: spacing.md },
+  toast: { alignSelf: 'stretch', paddingLeft: space.md },
   words: { gap: 0 },
   banner: { position: 'absolute', left: 0, right: 0 },
 });

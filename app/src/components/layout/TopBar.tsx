@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { spacing, TOUCH_SIZE } from '../../theme';
+import { space, TOUCH_SIZE } from '../../theme';
 import { AppText, Column, RoundButton, Row } from '../ui';
 
 interface TopBarProps {
@@ -79,9 +79,9 @@ export function TabTitle({
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: TOUCH_SIZE + spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    minHeight: TOUCH_SIZE + space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
   },
   action: { minWidth: TOUCH_SIZE },
 });

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { NoticeType } from '@repfellow/contract';
 
 import { type Banner, dismissBanner } from '../../store/banners';
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 import {
   AppText,
   Column,
@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm + spacing.xs,
+    gap: space.sm + space.xs,
   },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '@repfellow/contract';
 
-import { colors, radius } from '../../theme';
+import { corners, palette } from '../../theme';
 import { Icon, ServerImage } from '../ui';
 
 interface Props {
@@ -28,8 +28,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: radius.pill,
-    backgroundColor: colors.raised,
+    borderRadius: corners.pill,
+    backgroundColor: palette.raised,
   },
   photo: { backgroundColor: 'transparent' },
 });

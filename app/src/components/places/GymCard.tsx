@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Gym, pinOf } from '@repfellow/contract';
 
 import { services } from '../../services';
-import { radius, spacing } from '../../theme';
+import { corners, space } from '../../theme';
 import { AppText, Column, IconDisc, Panel, Row } from '../ui';
 import { whereGymIs } from './describe';
 import { GymDataCredit } from './GymDataCredit';
@@ -42,8 +42,8 @@ export function GymCard({ gym }: { gym: Gym }): ReactElement {
 const styles = StyleSheet.create({
   map: {
     height: 150,
-    marginTop: spacing.xs,
-    borderRadius: radius.md,
+    marginTop: space.xs,
+    borderRadius: corners.md,
     overflow: 'hidden',
   },
 });

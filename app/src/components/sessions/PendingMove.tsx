@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Session } from '@repfellow/contract';
 
 import { services } from '../../services';
-import { colors, radius, spacing } from '../../theme';
+import { corners, palette, space } from '../../theme';
 import { showStart, zoneNote } from '../../utils/sessionTimes';
 import { AppText, Column, RoundButton, Row } from '../ui';
 import { useSessionChange } from './useSessionChange';
@@ -55,9 +55,9 @@ export function PendingMove({
 
 const styles = StyleSheet.create({
   box: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.md,
-    backgroundColor: colors.waitingTint,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corners.md,
+    backgroundColor: palette.waitingTint,
   },
 });

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Session } from '@repfellow/contract';
 
 import { useSession } from '../../store/sessions';
-import { colors, spacing } from '../../theme';
+import { palette, space } from '../../theme';
 import {
   AppText,
   FactLine,
@@ -76,6 +76,6 @@ function LoadedCard({ session }: { session: Session }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1, borderColor: colors.line },
-  facts: { gap: spacing.sm },
+  card: { borderWidth: 1, borderColor: palette.line },
+  facts: { gap: space.sm },
 });

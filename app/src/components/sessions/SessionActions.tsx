@@ -8,7 +8,7 @@ import {
 
 import { useFromNow } from '../../store/clock';
 import { useMe } from '../../store/me';
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 import { Row } from '../ui';
 import { AnswerButtons } from './AnswerButtons';
 import { CancelButton } from './CancelButton';
@@ -60,5 +60,5 @@ export function SessionActions({ session, brief }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  links: { gap: 0, marginVertical: -spacing.xs },
+  links: { gap: 0, marginVertical: -space.xs },
 });

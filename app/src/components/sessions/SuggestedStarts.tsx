@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { serverNow } from '../../store/clock';
-import { colors, radius, spacing } from '../../theme';
+import { corners, palette, space } from '../../theme';
 import { daysFrom, showDay, showTime } from '../../utils/dates';
 import { showStart } from '../../utils/sessionTimes';
 import { AppText, Column, Row, Tappable } from '../ui';
@@ -70,11 +70,11 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     flex: 1,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.md,
+    paddingVertical: space.sm,
+    borderRadius: corners.md,
     borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
+    borderColor: palette.card,
+    backgroundColor: palette.card,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.tint },
+  selected: { borderColor: palette.accent, backgroundColor: palette.tint },
 });

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { TIGHT_TEXT_SCALE } from '../../theme';
 import {
   type ColorName,
-  colors,
   MAX_TEXT_SCALE,
-  typography,
+  palette,
+  TIGHT_TEXT_SCALE,
+  typeScale,
 } from '../../theme';
 
 interface Props extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: keyof typeof typeScale;
   color?: ColorName;
   center?: boolean;
   /** Takes the rest of its row. */
@@ -32,8 +32,8 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : MAX_TEXT_SCALE[variant]}
       style={[
-        typography[variant],
-        { color: colors[color], flexShrink: 1, minWidth: 0 },
+        typeScale[variant],
+        { color: palette[color], flexShrink: 1, minWidth: 0 },
         center && { textAlign: 'center' },
         grow && { flex: 1 },
         style,

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, MAX_TEXT_SCALE, typography } from '../../theme';
+import { MAX_TEXT_SCALE, palette, typeScale } from '../../theme';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -13,8 +13,8 @@ export function BareInput({ style, ...rest }: BareInputProps): ReactElement {
     <TextInput
       keyboardAppearance="dark"
       maxFontSizeMultiplier={MAX_TEXT_SCALE.body}
-      placeholderTextColor={colors.muted}
-      selectionColor={colors.accent}
+      placeholderTextColor={palette.muted}
+      selectionColor={palette.accent}
       style={[styles.input, style]}
       {...rest}
     />
@@ -23,8 +23,8 @@ export function BareInput({ style, ...rest }: BareInputProps): ReactElement {
 
 const styles = StyleSheet.create({
   input: {
-    fontSize: typography.body.fontSize,
-    color: colors.text,
+    fontSize: typeScale.body.fontSize,
+    color: palette.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 import { AppText } from './AppText';
 import { Column } from './Flex';
 import { type IconName } from './Icon';
@@ -41,6 +41,6 @@ export function BlankSlate({
 }
 
 const styles = StyleSheet.create({
-  slate: { paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
-  actions: { marginTop: spacing.sm },
+  slate: { paddingHorizontal: space.md, paddingVertical: space.xl },
+  actions: { marginTop: space.sm },
 });

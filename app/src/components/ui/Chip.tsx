@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, spacing, TOUCH_SIZE } from '../../theme';
+import { corners, palette, space, TOUCH_SIZE } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -52,13 +52,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: space.xs,
     paddingHorizontal: 14,
-    paddingVertical: spacing.xs,
-    borderRadius: radius.xl,
+    paddingVertical: space.xs,
+    borderRadius: corners.xl,
     borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.tint },
+  selected: { borderColor: palette.accent, backgroundColor: palette.tint },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius } from '../../theme';
+import { corners, palette } from '../../theme';
 import { AppText } from './AppText';
 
 export function CountDot({ count }: { count: number }): ReactElement | null {
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     minWidth: 20,
     paddingHorizontal: 5,
     paddingVertical: 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent,
+    borderRadius: corners.pill,
+    backgroundColor: palette.accent,
   },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radius } from '../../theme';
+import { corners, palette } from '../../theme';
 import { AppText } from './AppText';
 import { FieldProblem } from './FieldProblem';
 import { Column, Row } from './Flex';
@@ -48,11 +48,11 @@ export function FieldFrame({
 
 export const fieldBox = StyleSheet.create({
   plain: {
-    borderRadius: radius.md,
+    borderRadius: corners.md,
     borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
   },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.error },
+  focused: { borderColor: palette.accent },
+  invalid: { borderColor: palette.error },
 });

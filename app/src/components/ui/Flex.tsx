@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 
 interface Props extends ViewProps {
-  gap?: keyof typeof spacing;
+  gap?: keyof typeof space;
   /** Takes the rest of its parent. */
   grow?: boolean;
 }
@@ -27,7 +27,7 @@ export function Row({
     <View
       style={[
         styles.row,
-        { gap: spacing[gap] },
+        { gap: space[gap] },
         wrap && styles.wrap,
         apart && styles.apart,
         grow && styles.grow,
@@ -53,7 +53,7 @@ export function Column({
   return (
     <View
       style={[
-        gap && { gap: spacing[gap] },
+        gap && { gap: space[gap] },
         grow && styles.grow,
         roomy && styles.roomy,
         style,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Ionicons from '@expo/vector-icons/Ionicons';
 
-import { type ColorName, colors } from '../../theme';
+import { type ColorName, palette } from '../../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,5 +13,7 @@ interface Props {
 
 /** Decoration only: the control or text beside it carries the label. */
 export function Icon({ name, size = 20, color = 'text' }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return (
+    <Ionicons aria-hidden name={name} size={size} color={palette[color]} />
+  );
 }

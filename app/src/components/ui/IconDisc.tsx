@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, TOUCH_SIZE } from '../../theme';
+import { corners, palette, TOUCH_SIZE } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.tint,
+    borderRadius: corners.pill,
+    backgroundColor: palette.tint,
   },
 });

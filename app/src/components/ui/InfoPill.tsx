@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, spacing } from '../../theme';
+import { corners, palette, space } from '../../theme';
 import { AppText } from './AppText';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -26,7 +26,7 @@ interface Props {
 export function InfoPill({ label, tone = 'plain', icon }: Props): ReactElement {
   const { fill, ink } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.pill, { backgroundColor: colors[fill] }]}>
+    <Row gap="xs" style={[styles.pill, { backgroundColor: palette[fill] }]}>
       {icon && <Icon name={icon} size={12} color={ink} />}
       <AppText variant="badge" color={ink}>
         {label}
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
     paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
-    borderRadius: radius.lg,
+    paddingVertical: space.xs,
+    borderRadius: corners.lg,
   },
 });

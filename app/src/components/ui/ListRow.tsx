@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing } from '../../theme';
+import { corners, palette, space } from '../../theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -98,19 +98,19 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, gap: 12, paddingVertical: spacing.sm },
+  row: { minHeight: 48, gap: 12, paddingVertical: space.sm },
   track: {
     width: 50,
     padding: 3,
-    borderRadius: radius.pill,
-    backgroundColor: colors.line,
+    borderRadius: corners.pill,
+    backgroundColor: palette.line,
   },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.good },
+  trackOn: { alignItems: 'flex-end', backgroundColor: palette.good },
   thumb: {
     width: 24,
     height: 24,
-    borderRadius: radius.pill,
-    backgroundColor: colors.muted,
+    borderRadius: corners.pill,
+    backgroundColor: palette.muted,
   },
-  thumbOn: { backgroundColor: colors.onAccent },
+  thumbOn: { backgroundColor: palette.onAccent },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { isRefusal } from '@repfellow/contract';
 
-import { colors, spacing } from '../../theme';
+import { palette, space } from '../../theme';
 import { describeFailure } from '../../utils/failures';
 import { BlankSlate } from './BlankSlate';
 import { PillButton } from './PillButton';
@@ -20,7 +20,7 @@ export function Spinner(): ReactElement {
   return (
     <ActivityIndicator
       aria-label="Loading"
-      color={colors.accent}
+      color={palette.accent}
       style={styles.spinner}
     />
   );
@@ -49,5 +49,5 @@ export function Loadable<Data>({
 }
 
 const styles = StyleSheet.create({
-  spinner: { padding: spacing.xl },
+  spinner: { padding: space.xl },
 });

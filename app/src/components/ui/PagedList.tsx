@@ -4,7 +4,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { colors, spacing } from '../../theme';
+import { palette, space } from '../../theme';
 import { Loadable, Spinner } from './Loadable';
 import { PillButton } from './PillButton';
 
@@ -20,7 +20,7 @@ interface Props<Item> extends Pick<
   renderItem: (item: Item, previous: Item | undefined) => ReactElement;
   empty: ReactElement;
   header?: ReactElement;
-  gap?: keyof typeof spacing;
+  gap?: keyof typeof space;
 }
 
 /** A virtualised list that loads as it scrolls and refreshes on a pull. */
@@ -55,7 +55,7 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: spacing[gap] }}>
+        <View style={{ paddingBottom: space[gap] }}>
           {renderItem(item, items[index - 1])}
         </View>
       )}
@@ -78,12 +78,12 @@ export function PagedList<Item>({
         <RefreshControl
           refreshing={pulling}
           onRefresh={refresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.raised}
+          tintColor={palette.accent}
+          colors={[palette.accent]}
+          progressBackgroundColor={palette.raised}
         />
       }
-      contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
+      contentContainerStyle={{ paddingHorizontal: space.md, paddingBottom }}
       {...rest}
     />
   );

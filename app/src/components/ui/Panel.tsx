@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { colors, radius, spacing } from '../../theme';
+import { corners, palette, space } from '../../theme';
 
 interface Props extends ViewProps {
   /** For a stack of `ListRow`s, which bring their own height. */
@@ -15,10 +15,10 @@ export function Panel({ rows, style, ...rest }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   panel: {
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radius.lg,
-    backgroundColor: colors.card,
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: corners.lg,
+    backgroundColor: palette.card,
   },
-  rows: { gap: 0, paddingVertical: spacing.xs },
+  rows: { gap: 0, paddingVertical: space.xs },
 });

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, radius, spacing, TOUCH_SIZE } from '../../theme';
+import { corners, palette, space, TOUCH_SIZE } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
 const KINDS = {
-  main: { fill: colors.accent, ink: 'onAccent' },
-  plain: { fill: colors.raised, ink: 'text' },
-  danger: { fill: colors.errorTint, ink: 'error' },
+  main: { fill: palette.accent, ink: 'onAccent' },
+  plain: { fill: palette.raised, ink: 'text' },
+  danger: { fill: palette.errorTint, ink: 'error' },
   link: { fill: 'transparent', ink: 'accent' },
 } as const;
 
@@ -53,7 +53,7 @@ export function PillButton({
       {...rest}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={colors[ink]} />
+        <ActivityIndicator aria-hidden color={palette[ink]} />
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
@@ -71,11 +71,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.xl,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corners.xl,
   },
-  link: { minHeight: TOUCH_SIZE, paddingHorizontal: spacing.sm },
+  link: { minHeight: TOUCH_SIZE, paddingHorizontal: space.sm },
   grow: { flexGrow: 1 },
 });

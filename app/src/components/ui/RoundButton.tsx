@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, TOUCH_SIZE } from '../../theme';
+import { corners, palette, TOUCH_SIZE } from '../../theme';
 import { CountDot } from './CountDot';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -45,9 +45,9 @@ const styles = StyleSheet.create({
     height: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.card,
+    borderRadius: corners.pill,
+    backgroundColor: palette.card,
   },
-  accent: { backgroundColor: colors.accent },
+  accent: { backgroundColor: palette.accent },
   corner: { position: 'absolute', top: -2, right: -2 },
 });

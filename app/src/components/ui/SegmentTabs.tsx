@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing, TOUCH_SIZE } from '../../theme';
+import { corners, palette, space, TOUCH_SIZE } from '../../theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -44,15 +44,15 @@ const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     padding: 2,
-    borderRadius: radius.xl,
-    backgroundColor: colors.card,
+    borderRadius: corners.xl,
+    backgroundColor: palette.card,
   },
   segment: {
     flex: 1,
     minHeight: TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-    borderRadius: radius.xl,
+    paddingHorizontal: space.sm,
+    borderRadius: corners.xl,
   },
-  selected: { backgroundColor: colors.line },
+  selected: { backgroundColor: palette.line },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { Image, type ImageProps } from 'expo-image';
 
 import { services } from '../../services';
-import { colors } from '../../theme';
+import { palette } from '../../theme';
 
 interface Props extends Pick<
   ImageProps,
@@ -31,7 +31,7 @@ export function ServerImage({
       accessible={!!label}
       alt={label}
       accessibilityLabel={label}
-      style={[{ backgroundColor: colors.raised }, style]}
+      style={[{ backgroundColor: palette.raised }, style]}
       {...rest}
     />
   );

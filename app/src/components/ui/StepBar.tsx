@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius } from '../../theme';
+import { corners, palette } from '../../theme';
 import { Row } from './Flex';
 
 interface Props {
@@ -35,8 +35,8 @@ const styles = StyleSheet.create({
   step: {
     flex: 1,
     height: 5,
-    borderRadius: radius.pill,
-    backgroundColor: colors.line,
+    borderRadius: corners.pill,
+    backgroundColor: palette.line,
   },
-  filled: { backgroundColor: colors.accent },
+  filled: { backgroundColor: palette.accent },
 });

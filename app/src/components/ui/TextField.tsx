@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countCharacters } from '@repfellow/contract';
 
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 import { AppText } from './AppText';
 import { BareInput, type BareInputProps } from './BareInput';
 import { fieldBox, FieldFrame } from './FieldFrame';
@@ -78,13 +78,13 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 48,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: space.md,
     paddingVertical: 12,
   },
   tall: { minHeight: 88, textAlignVertical: 'top' },
   counter: {
     alignSelf: 'flex-end',
-    marginHorizontal: spacing.md,
-    marginBottom: spacing.sm,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
   },
 });

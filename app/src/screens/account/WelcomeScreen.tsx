@@ -8,7 +8,7 @@ import rightPartner from '../../../assets/welcome-right.png';
 import { Screen } from '../../components/layout';
 import { AppText, Column, Icon, PillButton, Row } from '../../components/ui';
 import type { GuestScreenProps } from '../../navigation/guestRoutes';
-import { colors, radius, spacing } from '../../theme';
+import { corners, palette, space } from '../../theme';
 import { ProviderButton } from './ProviderButton';
 
 export function WelcomeScreen({
@@ -60,16 +60,16 @@ function Partners(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: 'center' },
-  partners: { justifyContent: 'center', marginBottom: spacing.md },
-  portrait: { width: 124, height: 124, borderRadius: radius.pill },
+  partners: { justifyContent: 'center', marginBottom: space.md },
+  portrait: { width: 124, height: 124, borderRadius: corners.pill },
   link: {
     position: 'absolute',
     width: 56,
     height: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent,
+    borderRadius: corners.pill,
+    backgroundColor: palette.accent,
   },
   promise: { fontWeight: '400' },
   signIn: { gap: 0, justifyContent: 'center' },

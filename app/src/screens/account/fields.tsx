@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { LIMITS } from '@repfellow/contract';
 
 import { BoundTextField, RoundButton } from '../../components/ui';
-import { MAX_TEXT_SCALE, spacing, typography } from '../../theme';
+import { MAX_TEXT_SCALE, space, typeScale } from '../../theme';
 
 type Props<Values extends FieldValues, Parsed> = Omit<
   ComponentProps<typeof BoundTextField<Values, Parsed>>,
@@ -80,8 +80,8 @@ export function CodeField<Values extends FieldValues, Parsed>(
 
 const styles = StyleSheet.create({
   code: {
-    fontSize: typography.title.fontSize,
-    letterSpacing: spacing.sm,
+    fontSize: typeScale.title.fontSize,
+    letterSpacing: space.sm,
     textAlign: 'center',
   },
 });

@@ -12,7 +12,7 @@ import {
 } from '../../components/ui';
 import { useBuddyMenu } from '../../hooks/useBuddyMenu';
 import { chatIdOf, useBuddies, usePastChats } from '../../store/buddies';
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 import { BuddyLine } from './Buddies/BuddyLine';
 import { UnsentNotice } from './Buddies/UnsentNotice';
 import { useUpkeep } from './Buddies/useUpkeep';
@@ -61,5 +61,5 @@ export function BuddiesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
+  header: { paddingBottom: space.sm },
 });

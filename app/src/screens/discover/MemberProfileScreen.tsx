@@ -9,7 +9,7 @@ import { SlotGrid } from '../../components/profile/SlotGrid';
 import { Column, Loadable } from '../../components/ui';
 import type { MemberRoutes, MemberScreenProps } from '../../navigation/routes';
 import { useMemberProfile } from '../../store/discover';
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 import { Introduction } from './MemberProfile/Introduction';
 import { MatchPanel } from './MemberProfile/MatchPanel';
 import { PhotoPager } from './MemberProfile/PhotoPager';
@@ -77,5 +77,5 @@ function Profile({
 }
 
 const styles = StyleSheet.create({
-  body: { padding: spacing.md },
+  body: { padding: space.md },
 });

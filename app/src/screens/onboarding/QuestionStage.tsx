@@ -14,7 +14,7 @@ import {
 } from '../../store/onboarding';
 import { saveProfile } from '../../store/profile';
 import { confirm } from '../../store/prompts';
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 
 const STEP_COUNT = Object.keys(PROFILE_STEPS).length;
 
@@ -86,6 +86,6 @@ export function QuestionStage({
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  progress: { paddingHorizontal: space.md, paddingBottom: space.md },
   signOut: { alignSelf: 'center' },
 });

@@ -6,7 +6,7 @@ import { Screen, TabTitle } from '../../components/layout';
 import { FindPartnersButton } from '../../components/people/FindPartnersButton';
 import { BlankSlate, PagedList, SegmentTabs } from '../../components/ui';
 import { useRequests } from '../../store/requests';
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 import { RequestCard } from './Requests/RequestCard';
 
 const BOXES = { incoming: 'Incoming', sent: 'Sent' };
@@ -52,5 +52,5 @@ export function RequestsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  boxes: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  boxes: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -5,7 +5,7 @@ import { Screen, TopBar } from '../../components/layout';
 import { Column, PagedList, SectionName } from '../../components/ui';
 import { useMe } from '../../store/me';
 import { usePointHistory } from '../../store/rewards';
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 import { BadgeShelf } from './Rewards/BadgeShelf';
 import { BalancePanel } from './Rewards/BalancePanel';
 import { PointRow } from './Rewards/PointRow';
@@ -45,5 +45,5 @@ export function RewardsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
+  header: { paddingBottom: space.sm },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen, TopBar } from '../../components/layout';
 import { SegmentTabs } from '../../components/ui';
-import { spacing } from '../../theme';
+import { space } from '../../theme';
 import { ReportQueue } from './Moderation/ReportQueue';
 import { RestrictedMembers } from './Moderation/RestrictedMembers';
 
@@ -22,5 +22,5 @@ export function ModerationScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  tabs: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

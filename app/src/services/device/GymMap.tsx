@@ -8,7 +8,7 @@ import MapView, {
 import type { Pin } from '@repfellow/contract';
 
 import { settings } from '../../config/settings';
-import { colors } from '../../theme';
+import { palette } from '../../theme';
 import type { GymMapProps, GymMapView } from '../map';
 
 const STREETS_DEGREES = 0.006;
@@ -58,7 +58,7 @@ function GoogleGymMap({
         onPoiClick={place}
         style={styles.fill}
       >
-        {pin && <Marker coordinate={toLatLng(pin)} pinColor={colors.accent} />}
+        {pin && <Marker coordinate={toLatLng(pin)} pinColor={palette.accent} />}
       </MapView>
     </View>
   );

@@ -4,7 +4,7 @@ import SystemPicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 
-import { colors, radius, spacing, typography } from '../../theme';
+import { corners, palette, space, typeScale } from '../../theme';
 import { showDay, showTime } from '../../utils/dates';
 import type { StartPickerProps } from '../startPicker';
 
@@ -15,7 +15,7 @@ export function PhoneStartPicker(props: StartPickerProps): ReactElement {
       mode="datetime"
       display="inline"
       themeVariant="dark"
-      accentColor={colors.accent}
+      accentColor={palette.accent}
       value={props.value}
       timeZoneName={props.timeZone}
       minimumDate={props.earliest}
@@ -95,14 +95,14 @@ function DialogOpener({ label, shown, onPress }: OpenerProps): ReactElement {
 
 const styles = StyleSheet.create({
   calendar: { alignSelf: 'center' },
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   field: {
     flexGrow: 1,
-    padding: spacing.md,
-    borderRadius: radius.md,
-    backgroundColor: colors.card,
+    padding: space.md,
+    borderRadius: corners.md,
+    backgroundColor: palette.card,
   },
-  pressed: { backgroundColor: colors.raised },
-  label: { ...typography.small, color: colors.muted },
-  shown: { ...typography.heading, color: colors.text },
+  pressed: { backgroundColor: palette.raised },
+  label: { ...typeScale.small, color: palette.muted },
+  shown: { ...typeScale.heading, color: palette.text },
 });

@@ -5,7 +5,7 @@ import { ToastHost } from '@repfellow/app/src/components/layout';
 import { AppText, PillButton } from '@repfellow/app/src/components/ui';
 import { useAttempt } from '@repfellow/app/src/hooks/useAttempt';
 import { runClock } from '@repfellow/app/src/store/clock';
-import { colors, spacing } from '@repfellow/app/src/theme';
+import { palette, space } from '@repfellow/app/src/theme';
 
 import { ClockPanel } from './ClockPanel';
 import { resetDemo } from './devCalls';
@@ -65,7 +65,7 @@ const PHONE = {
   width: 390,
   height: '100%',
   maxHeight: 844,
-  border: `1px solid ${colors.line}`,
+  border: `1px solid ${palette.line}`,
   borderRadius: 32,
 };
 
@@ -75,10 +75,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
-    padding: spacing.md,
-    backgroundColor: colors.background,
+    gap: space.lg,
+    padding: space.md,
+    backgroundColor: palette.background,
   },
   side: { flexGrow: 0, width: 340, maxHeight: '100%' },
-  controls: { gap: spacing.md },
+  controls: { gap: space.md },
 });

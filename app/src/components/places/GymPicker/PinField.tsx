@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { type City, type Pin, pinOf } from '@repfellow/contract';
 
 import { services } from '../../../services';
-import { radius, TOUCH_SIZE } from '../../../theme';
+import { corners, TOUCH_SIZE } from '../../../theme';
 import { AppText, Column, FieldProblem, PillButton, Row } from '../../ui';
 import type { NewGymForm } from './useNewGym';
 
@@ -60,6 +60,6 @@ export function PinField({ city, form }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 240, borderRadius: radius.md, overflow: 'hidden' },
+  map: { height: 240, borderRadius: corners.md, overflow: 'hidden' },
   caption: { minHeight: TOUCH_SIZE },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../../theme';
+import { palette, space } from '../../../theme';
 import { AppText, Icon, Tappable } from '../../ui';
 import { TileFrame } from './TileFrame';
 
@@ -23,7 +23,7 @@ export function AddTile({ label, busy, onPress }: Props): ReactElement {
         style={styles.content}
       >
         {busy ? (
-          <ActivityIndicator aria-hidden color={colors.accent} />
+          <ActivityIndicator aria-hidden color={palette.accent} />
         ) : (
           <Icon name="add" size={28} color="muted" />
         )}
@@ -36,11 +36,15 @@ export function AddTile({ label, busy, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  outline: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.muted },
+  outline: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.muted,
+  },
   content: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: space.xs,
   },
 });

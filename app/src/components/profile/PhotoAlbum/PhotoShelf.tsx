@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Sortable from 'react-native-sortables';
 import { LIMITS, type PhotoKind } from '@repfellow/contract';
 
-import { spacing } from '../../../theme';
+import { space } from '../../../theme';
 import { AppText, Column, SectionName } from '../../ui';
 import { AddTile } from './AddTile';
 import { PhotoTile } from './PhotoTile';
@@ -56,8 +56,8 @@ export function PhotoShelf({ kind, hasRoom }: Props): ReactElement {
         <Sortable.Grid
           customHandle
           columns={3}
-          rowGap={spacing.sm}
-          columnGap={spacing.sm}
+          rowGap={space.sm}
+          columnGap={space.sm}
           data={tiles}
           sortEnabled={!reorder.busy}
           onDragEnd={({ data, fromIndex, toIndex }) => {

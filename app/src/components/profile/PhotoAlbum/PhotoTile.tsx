@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import type { Photo } from '@repfellow/contract';
 
-import { spacing } from '../../../theme';
+import { space } from '../../../theme';
 import { InfoPill, ServerImage } from '../../ui';
 import { TileFrame } from './TileFrame';
 
@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
-    padding: spacing.sm,
+    padding: space.sm,
   },
 });

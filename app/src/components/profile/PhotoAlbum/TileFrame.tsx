@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { colors, radius, TOUCH_SIZE } from '../../../theme';
+import { corners, palette, TOUCH_SIZE } from '../../../theme';
 import { Icon, type IconName, Tappable } from '../../ui';
 
 interface Props {
@@ -30,7 +30,7 @@ export function TileFrame({ corner, style, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { aspectRatio: 3 / 4, overflow: 'hidden', borderRadius: radius.md },
+  tile: { aspectRatio: 3 / 4, overflow: 'hidden', borderRadius: corners.md },
   corner: {
     position: 'absolute',
     top: 0,
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   },
   disc: {
     padding: 6,
-    borderRadius: radius.pill,
-    backgroundColor: colors.glass,
+    borderRadius: corners.pill,
+    backgroundColor: palette.glass,
   },
 });

@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 
 import { hideToast } from '../../../services/toasts';
 import { dropUploads, sendUpload, type Upload } from '../../../store/photos';
-import { colors, spacing } from '../../../theme';
+import { palette, space } from '../../../theme';
 import { AppText, Icon, StepBar, Tappable } from '../../ui';
 import { TileFrame } from './TileFrame';
 
@@ -65,14 +65,14 @@ export function UploadTile({ upload }: { upload: Upload }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { backgroundColor: colors.card },
-  failed: { borderWidth: 1, borderColor: colors.error },
+  tile: { backgroundColor: palette.card },
+  failed: { borderWidth: 1, borderColor: palette.error },
   preview: { opacity: 0.08 },
   content: {
     flex: 1,
     justifyContent: 'center',
-    gap: spacing.xs,
-    padding: spacing.sm,
+    gap: space.xs,
+    padding: space.sm,
   },
-  retry: { alignItems: 'center', paddingTop: spacing.lg },
+  retry: { alignItems: 'center', paddingTop: space.lg },
 });

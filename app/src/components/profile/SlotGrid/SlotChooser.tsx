@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DAY_PARTS, type Slot } from '@repfellow/contract';
 
-import { colors, radius, spacing, TOUCH_SIZE } from '../../../theme';
+import { corners, palette, space, TOUCH_SIZE } from '../../../theme';
 import { PART_NAMES, WEEKDAY_NAMES } from '../../../utils/words';
 import { AppText, Column, Icon, Panel, Tappable } from '../../ui';
 import { hasSlots, slotName, toggleSlots } from './slots';
 
-const SEVEN_COLUMNS_WIDTH = 7 * TOUCH_SIZE + 2 * spacing.sm;
+const SEVEN_COLUMNS_WIDTH = 7 * TOUCH_SIZE + 2 * space.sm;
 
 interface Props {
   slots: Slot[];
@@ -17,7 +17,7 @@ interface Props {
 export function SlotChooser(choice: Props): ReactElement {
   // A guess until the card is measured, so that a phone draws it only once.
   const [width, setWidth] = useState(
-    useWindowDimensions().width - 2 * spacing.md
+    useWindowDimensions().width - 2 * space.md
   );
   return (
     <Panel
@@ -114,8 +114,8 @@ function SlotBox({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm },
-  heading: { padding: spacing.xs },
+  card: { padding: space.sm },
+  heading: { padding: space.xs },
   day: { width: 56 },
   line: { flexDirection: 'row', alignItems: 'center' },
   // The gap between boxes is inside the target, so no tap falls between two.
@@ -124,8 +124,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.sm,
-    backgroundColor: colors.raised,
+    borderRadius: corners.sm,
+    backgroundColor: palette.raised,
   },
-  ticked: { backgroundColor: colors.accent },
+  ticked: { backgroundColor: palette.accent },
 });

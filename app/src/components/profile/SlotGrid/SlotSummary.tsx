@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DAY_PARTS, type Slot } from '@repfellow/contract';
 
-import { colors, radius } from '../../../theme';
+import { corners, palette } from '../../../theme';
 import { inWords, PART_NAMES, WEEKDAY_NAMES } from '../../../utils/words';
-import { Column } from '../../ui';
-import { AppText, Icon, Panel, Row } from '../../ui';
+import { AppText, Column, Icon, Panel, Row } from '../../ui';
 import { hasSlots, slotName } from './slots';
 
 const CELL_HEIGHT = 28;
@@ -75,9 +74,9 @@ const styles = StyleSheet.create({
     height: CELL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.sm,
-    backgroundColor: colors.raised,
+    borderRadius: corners.sm,
+    backgroundColor: palette.raised,
   },
-  theirs: { backgroundColor: colors.tint },
-  shared: { backgroundColor: colors.accent },
+  theirs: { backgroundColor: palette.tint },
+  shared: { backgroundColor: palette.accent },
 });

@@ -16,7 +16,7 @@ import {
 } from '../../../components/ui';
 import { useFromNow, useIsAhead } from '../../../store/clock';
 import { useQueuedMessages } from '../../../store/sendQueue';
-import { spacing, TOUCH_SIZE } from '../../../theme';
+import { space, TOUCH_SIZE } from '../../../theme';
 import { showRecent } from './showRecent';
 
 const PORTRAIT_SIZE = 52;
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
-    paddingVertical: spacing.sm,
+    paddingVertical: space.sm,
   },
   name: { rowGap: 2 },
   trailing: { alignItems: 'flex-end' },

@@ -13,7 +13,7 @@ import {
 } from '../../../components/ui';
 import { useChatDraft } from '../../../store/chatDrafts';
 import { queueMessage } from '../../../store/sendQueue';
-import { colors, spacing, TOUCH_SIZE, typography } from '../../../theme';
+import { palette, space, TOUCH_SIZE, typeScale } from '../../../theme';
 import { useTypingSignal } from './useTyping';
 
 const COUNTER_FROM = LIMITS.message * 0.9;
@@ -92,13 +92,13 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: TOUCH_SIZE / 2,
     borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
   },
   text: {
-    ...typography.body,
-    paddingHorizontal: spacing.md,
-    paddingVertical: (TOUCH_SIZE - typography.body.lineHeight) / 2,
+    ...typeScale.body,
+    paddingHorizontal: space.md,
+    paddingVertical: (TOUCH_SIZE - typeScale.body.lineHeight) / 2,
     textAlignVertical: 'top',
   },
   copy: { opacity: 0 },

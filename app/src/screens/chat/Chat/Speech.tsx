@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Column } from '../../../components/ui';
-import { colors, radius, spacing } from '../../../theme';
+import { corners, palette, space } from '../../../theme';
 
 interface Props {
   text: string;
@@ -37,11 +37,11 @@ const styles = StyleSheet.create({
     maxWidth: '85%',
     paddingHorizontal: 14,
     paddingVertical: 10,
-    borderRadius: radius.lg,
+    borderRadius: corners.lg,
   },
-  mine: { borderBottomEndRadius: spacing.xs, backgroundColor: colors.accent },
+  mine: { borderBottomEndRadius: space.xs, backgroundColor: palette.accent },
   theirs: {
-    borderBottomStartRadius: spacing.xs,
-    backgroundColor: colors.raised,
+    borderBottomStartRadius: space.xs,
+    backgroundColor: palette.raised,
   },
 });

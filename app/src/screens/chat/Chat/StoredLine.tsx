@@ -5,7 +5,7 @@ import type { Message } from '@repfellow/contract';
 import { ProposalCard } from '../../../components/sessions/ProposalCard';
 import { AppText, Column, Icon, Row } from '../../../components/ui';
 import { useFromNow } from '../../../store/clock';
-import { colors, radius, spacing } from '../../../theme';
+import { corners, palette, space } from '../../../theme';
 import { showDayHeading } from '../../../utils/dates';
 import type { LineFacts } from './lines';
 import { Speech } from './Speech';
@@ -64,7 +64,7 @@ function Content({ message, speaker, caption }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: { paddingTop: spacing.sm, paddingBottom: 12 },
+  day: { paddingTop: space.sm, paddingBottom: 12 },
   mine: { alignSelf: 'flex-end' },
   theirs: { alignSelf: 'flex-start' },
   card: { width: '85%' },
@@ -72,8 +72,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     maxWidth: '100%',
     paddingHorizontal: 12,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.md,
-    backgroundColor: colors.card,
+    paddingVertical: space.sm,
+    borderRadius: corners.md,
+    backgroundColor: palette.card,
   },
 });

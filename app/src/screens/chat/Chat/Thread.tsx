@@ -14,7 +14,7 @@ import {
   type QueuedMessage,
   useQueuedMessages,
 } from '../../../store/sendQueue';
-import { spacing } from '../../../theme';
+import { space } from '../../../theme';
 import { describeFailure } from '../../../utils/failures';
 import { describeLines } from './lines';
 import { QueuedLine } from './QueuedLine';
@@ -110,6 +110,6 @@ export function Thread({ chatId, chat, messages, query }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md },
-  line: { paddingVertical: spacing.xs },
+  content: { paddingHorizontal: space.md },
+  line: { paddingVertical: space.xs },
 });

@@ -13,7 +13,7 @@ import {
   ServerImage,
   Tappable,
 } from '../../../components/ui';
-import { colors, radius, spacing } from '../../../theme';
+import { corners, palette, space } from '../../../theme';
 import { LEVEL_NAMES } from '../../../utils/words';
 import { describeSharedTimes, nameTraining } from '../matchWords';
 import { NameLine } from '../NameLine';
@@ -94,8 +94,8 @@ export const CandidateCard = memo(function CandidateCard({
 const styles = StyleSheet.create({
   card: {
     overflow: 'hidden',
-    borderRadius: radius.lg,
-    backgroundColor: colors.card,
+    borderRadius: corners.lg,
+    backgroundColor: palette.card,
   },
   photo: { width: '100%', aspectRatio: 3 / 2 },
   overPhoto: {
@@ -103,9 +103,9 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    padding: spacing.md,
+    padding: space.md,
   },
-  about: { padding: spacing.md, paddingBottom: spacing.sm },
-  actions: { padding: spacing.md, paddingTop: spacing.xs },
+  about: { padding: space.md, paddingBottom: space.sm },
+  actions: { padding: space.md, paddingTop: space.xs },
   connect: { flexGrow: 3 },
 });

@@ -7,7 +7,7 @@ import {
   chooseFilters,
   useChosenFilters,
 } from '../../../store/discoverFilters';
-import { spacing } from '../../../theme';
+import { space } from '../../../theme';
 
 export function QuickFilters({ myGym }: { myGym: Gym | null }): ReactElement {
   const { gym, readyToday, sharesTime, nearby } = useChosenFilters();
@@ -47,10 +47,10 @@ export function QuickFilters({ myGym }: { myGym: Gym | null }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.sm },
+  strip: { flexGrow: 0, flexShrink: 0, marginBottom: space.sm },
   chips: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
   },
 });

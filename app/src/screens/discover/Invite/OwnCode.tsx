@@ -8,7 +8,7 @@ import { useAttempt } from '../../../hooks/useAttempt';
 import { renewInvite } from '../../../store/invites';
 import { useMe } from '../../../store/me';
 import { confirm } from '../../../store/prompts';
-import { spacing } from '../../../theme';
+import { space } from '../../../theme';
 
 export function OwnCode({ code }: { code: string }): ReactElement {
   const [mainPhoto] = useMe().photos;
@@ -44,7 +44,7 @@ export function OwnCode({ code }: { code: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ticket: { alignItems: 'center', paddingTop: spacing.lg },
-  label: { marginTop: spacing.sm },
+  ticket: { alignItems: 'center', paddingTop: space.lg },
+  label: { marginTop: space.sm },
   code: { letterSpacing: 2 },
 });

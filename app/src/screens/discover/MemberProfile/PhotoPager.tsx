@@ -8,7 +8,7 @@ import {
   Row,
   ServerImage,
 } from '../../../components/ui';
-import { colors, spacing } from '../../../theme';
+import { palette, space } from '../../../theme';
 
 interface Props {
   name: string;
@@ -71,6 +71,6 @@ export function PhotoPager({ name, photos }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 1, backgroundColor: colors.raised },
-  controls: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  frame: { aspectRatio: 1, backgroundColor: palette.raised },
+  controls: { position: 'absolute', right: space.md, bottom: space.md },
 });

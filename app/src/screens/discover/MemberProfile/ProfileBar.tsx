@@ -8,7 +8,7 @@ import { TopBar } from '../../../components/layout';
 import { RoundButton } from '../../../components/ui';
 import { useSafetyMenu } from '../../../hooks/useSafetyMenu';
 import { showMenu } from '../../../store/prompts';
-import { colors, spacing } from '../../../theme';
+import { palette, space } from '../../../theme';
 
 interface Props {
   member: MemberProfile;
@@ -27,12 +27,12 @@ export function ProfileBar({ member, inviteCode, solid }: Props): ReactElement {
         styles.pinned,
         styles.bar,
         solid && styles.solid,
-        { paddingTop: top + spacing.sm },
+        { paddingTop: top + space.sm },
       ]}
     >
       {/* Keeps the status bar readable over a pale photo. */}
       <LinearGradient
-        colors={[colors.scrim, 'transparent']}
+        colors={[palette.scrim, 'transparent']}
         style={[styles.pinned, { height: top * 1.5 }]}
       />
       <TopBar
@@ -56,5 +56,5 @@ export function ProfileBar({ member, inviteCode, solid }: Props): ReactElement {
 const styles = StyleSheet.create({
   pinned: { position: 'absolute', top: 0, left: 0, right: 0 },
   bar: { zIndex: 1 },
-  solid: { backgroundColor: colors.wash },
+  solid: { backgroundColor: palette.wash },
 });

@@ -7,7 +7,7 @@ import { AudienceSheet } from '../../../components/profile/AudienceSheet';
 import type { StepNumber } from '../../../components/profile/steps';
 import { ListRow, Panel } from '../../../components/ui';
 import { useMe } from '../../../store/me';
-import { colors } from '../../../theme';
+import { palette } from '../../../theme';
 
 interface Hint {
   title: string;
@@ -79,5 +79,5 @@ export function MatchHint(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { backgroundColor: colors.tint },
+  hint: { backgroundColor: palette.tint },
 });

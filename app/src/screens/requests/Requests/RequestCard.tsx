@@ -17,7 +17,7 @@ import {
 import { useRequestAnswers } from '../../../hooks/useRequestAnswers';
 import { useSafetyMenu } from '../../../hooks/useSafetyMenu';
 import { showMenu } from '../../../store/prompts';
-import { colors, radius, spacing } from '../../../theme';
+import { corners, palette, space } from '../../../theme';
 import { showDay } from '../../../utils/dates';
 import { LEVEL_NAMES } from '../../../utils/words';
 
@@ -102,8 +102,8 @@ const styles = StyleSheet.create({
   name: { rowGap: 2 },
   note: {
     paddingHorizontal: 12,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.md,
-    backgroundColor: colors.background,
+    paddingVertical: space.sm,
+    borderRadius: corners.md,
+    backgroundColor: palette.background,
   },
 });

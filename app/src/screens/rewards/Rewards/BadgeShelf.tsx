@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { badgesAt } from '@repfellow/contract';
 
 import { AppText, Icon, Panel, Row } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { space } from '../../../theme';
 
 const EMBLEMS = ['ribbon', 'medal', 'trophy'] as const;
 
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   badge: {
     flex: 1,
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    gap: space.xs,
+    paddingHorizontal: space.xs,
   },
 });

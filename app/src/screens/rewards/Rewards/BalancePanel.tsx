@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { badgesAt } from '@repfellow/contract';
 
 import { AppText, Panel, StepBar } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { space } from '../../../theme';
 
 const STEPS = 10;
 
@@ -31,5 +31,5 @@ export function BalancePanel({ points }: { points: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: spacing.lg },
+  panel: { padding: space.lg },
 });

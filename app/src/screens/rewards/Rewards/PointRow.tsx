@@ -4,7 +4,7 @@ import type { PointEntry } from '@repfellow/contract';
 
 import { AppText, ListRow, Panel } from '../../../components/ui';
 import { useFromNow } from '../../../store/clock';
-import { spacing } from '../../../theme';
+import { space } from '../../../theme';
 import { showDayHeading } from '../../../utils/dates';
 import { REASON_LOOKS } from './reasons';
 
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   joinedBelow: {
     paddingBottom: 0,
     // Closes the gap that the list leaves between rows, and the point that it may round to.
-    marginBottom: -spacing.sm - 1,
+    marginBottom: -space.sm - 1,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },

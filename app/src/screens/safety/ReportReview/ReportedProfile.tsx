@@ -10,7 +10,7 @@ import {
   ServerImage,
   Tappable,
 } from '../../../components/ui';
-import { radius } from '../../../theme';
+import { corners } from '../../../theme';
 
 export function ReportedProfile({
   report,
@@ -55,5 +55,5 @@ export function ReportedProfile({
 const styles = StyleSheet.create({
   small: { width: '48%' },
   large: { width: '100%' },
-  photo: { aspectRatio: 1, borderRadius: radius.md },
+  photo: { aspectRatio: 1, borderRadius: corners.md },
 });

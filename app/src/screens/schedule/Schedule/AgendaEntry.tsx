@@ -10,7 +10,7 @@ import {
 } from '../../../components/sessions/SessionActions';
 import { StandingPill } from '../../../components/sessions/StandingPill';
 import { AppText, Column, Panel, Row, Tappable } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { space } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { zoneNote } from '../../../utils/sessionTimes';
 import { DayName } from './DayName';
@@ -85,6 +85,6 @@ export function AgendaEntry({
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: spacing.sm },
-  top: { alignItems: 'flex-start', rowGap: spacing.xs },
+  facts: { gap: space.sm },
+  top: { alignItems: 'flex-start', rowGap: space.xs },
 });

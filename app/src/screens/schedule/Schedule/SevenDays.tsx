@@ -4,7 +4,7 @@ import type { Session } from '@repfellow/contract';
 import { addDays, parseISO, startOfISOWeek } from 'date-fns';
 
 import { AppText, Tappable } from '../../../components/ui';
-import { colors, radius, spacing, TOUCH_SIZE } from '../../../theme';
+import { corners, palette, space, TOUCH_SIZE } from '../../../theme';
 import { calendarDay, showDayHeading, showMoment } from '../../../utils/dates';
 import { dayOf } from '../../../utils/sessionTimes';
 import { counted } from '../../../utils/words';
@@ -67,16 +67,16 @@ export function SevenDays({
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.sm },
-  days: { flexGrow: 1, paddingHorizontal: spacing.md },
+  strip: { flexGrow: 0, flexShrink: 0, marginBottom: space.sm },
+  days: { flexGrow: 1, paddingHorizontal: space.md },
   day: {
     flexGrow: 1,
     minWidth: TOUCH_SIZE,
     alignItems: 'center',
-    paddingVertical: spacing.sm,
-    borderRadius: radius.md,
+    paddingVertical: space.sm,
+    borderRadius: corners.md,
   },
-  dot: { width: 5, height: 5, borderRadius: radius.pill },
-  lit: { backgroundColor: colors.accent },
-  dark: { backgroundColor: colors.onAccent },
+  dot: { width: 5, height: 5, borderRadius: corners.pill },
+  lit: { backgroundColor: palette.accent },
+  dark: { backgroundColor: palette.onAccent },
 });

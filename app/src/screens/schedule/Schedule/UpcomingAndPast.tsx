@@ -12,7 +12,7 @@ import {
   SegmentTabs,
 } from '../../../components/ui';
 import { useSessionList, useWaitingForMe } from '../../../store/sessions';
-import { spacing } from '../../../theme';
+import { space } from '../../../theme';
 import { dayOf } from '../../../utils/sessionTimes';
 import { AgendaEntry } from './AgendaEntry';
 import { DayName } from './DayName';
@@ -110,6 +110,6 @@ export function UpcomingAndPast({ above, onPlan }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  head: { paddingVertical: spacing.sm },
-  day: { paddingVertical: spacing.sm },
+  head: { paddingVertical: space.sm },
+  day: { paddingVertical: space.sm },
 });

@@ -1,4 +1,4 @@
-export const colors = {
+export const palette = {
   background: '#100e0d',
   wash: '#4a2010',
   card: '#1e1a18',
@@ -20,4 +20,4 @@ export const colors = {
   glass: 'rgba(30, 26, 24, 0.88)',
 } as const;
 
-export type ColorName = keyof typeof colors;
+export type ColorName = keyof typeof palette;

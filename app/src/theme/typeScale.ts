@@ -1,4 +1,4 @@
-export const typography = {
+export const typeScale = {
   hero: { fontSize: 40, lineHeight: 48, fontWeight: '700', letterSpacing: -1 },
   title: {
     fontSize: 28,
@@ -16,7 +16,7 @@ export const typography = {
 } as const;
 
 /** How far each grows with the phone's text size. As in the phone's own apps, large type grows least. */
-export const MAX_TEXT_SCALE: Record<keyof typeof typography, number> = {
+export const MAX_TEXT_SCALE: Record<keyof typeof typeScale, number> = {
   hero: 1.3,
   title: 1.3,
   heading: 1.6,
