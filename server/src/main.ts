@@ -5,6 +5,7 @@ import { providerVerifier } from './adapters/identityVerifier';
 import { smtpMailer } from './adapters/mailer';
 import { folderPhotoStore } from './adapters/photoStore';
 import { phoneGateways } from './adapters/push/phoneGateways';
+import { indexCityNames } from './features/places/cities/nameIndex';
 import { databaseThrottle } from './http/throttle';
 import { createLog } from './log';
 import { apnsSettings, fcmSettings, serverSettings } from './serverSettings';
@@ -21,6 +22,7 @@ async function serve(): Promise<void> {
     fcm: readSettingGroup('FCM_', fcmSettings),
   };
   await preparePhotoFolder(settings.PHOTO_FOLDER);
+  indexCityNames();
 
   const log = createLog(settings.LOG_LEVEL);
   const server = await start({

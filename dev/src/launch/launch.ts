@@ -1,6 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { indexCityNames } from '@repfellow/server/features/places/cities/nameIndex';
 
 import { addDemoOnce, mountDemoReset } from '../demo';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins';
@@ -46,6 +47,7 @@ export async function launch({ host, startApp }: Launch): Promise<void> {
       host,
       port: await freePort('PORT', 3000),
     });
+    indexCityNames();
     if (process.env.DEMO_DATA !== 'off') await offerDemo(server);
     server.mailbox.onMail = ({ to, text }) =>
       console.log(`\nMail to ${to}:\n${text}\n`);

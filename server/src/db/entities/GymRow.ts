@@ -3,6 +3,7 @@ import {
   Column,
   Entity,
   ForeignKey,
+  Index,
   PrimaryColumn,
   Unique,
 } from 'typeorm';
@@ -11,6 +12,7 @@ import { CityRow } from './CityRow';
 
 /** Make one with `newGymRow`, which derives its key and search text. */
 @Entity('gyms')
+@Index('gyms_search_idx', { synchronize: false })
 @Unique(['cityId', 'key'])
 @Check('gyms_pin_check', '(lat IS NULL) = (lng IS NULL)')
 export class GymRow {

@@ -10,3 +10,4 @@ export { IndexKinds } from './1799360307679-IndexKinds';
 export { AddReadMarks } from './1799360318380-AddReadMarks';
 export { PlanSessions } from './1799360327449-PlanSessions';
 export { IndexDiscover } from './1799360349163-IndexDiscover';
+export { IndexGymSearch } from './1799363400000-IndexGymSearch';

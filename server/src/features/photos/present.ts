@@ -1,7 +1,8 @@
 import type { Photo, PhotoSize } from '@repfellow/contract';
 
 import type { Context } from '../../context';
-import { PhotoRow } from '../../db/entities';
+import type { PhotoRow } from '../../db/entities';
+import { queryPrepared } from '../../db/prepared';
 
 export function photoUrl(photoId: string, size: PhotoSize): string {
   return `/photos/${photoId}/${size}`;
@@ -19,9 +20,10 @@ export function presentPhoto({ id, kind }: PhotoRow): Photo {
 
 /** Profile photos first, each kind in the member's order. */
 export async function photosOf(ctx: Context, userId: string): Promise<Photo[]> {
-  const rows = await ctx.db.find(PhotoRow, {
-    where: { userId },
-    order: { kind: 'DESC', position: 'ASC' },
-  });
+  const rows = await queryPrepared<PhotoRow>(
+    ctx.db,
+    'SELECT id, kind FROM photos WHERE user_id = $1 ORDER BY kind DESC, position',
+    [userId]
+  );
   return rows.map(presentPhoto);
 }

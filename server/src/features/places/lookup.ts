@@ -3,6 +3,7 @@ import { type City, type Gym, Refusal } from '@repfellow/contract';
 import type { Context } from '../../context';
 import { CityRow } from '../../db/entities';
 import { columnsOf, queryPrepared } from '../../db/prepared';
+import { atlas, metroOf } from './cities/atlas';
 import { GYM_FIELDS, presentCity } from './present';
 
 export { nearbyMetroIds } from './cities/atlas';
@@ -11,6 +12,10 @@ async function findCityRow(
   { db }: Context,
   id: number
 ): Promise<(CityRow & { metroName: string }) | undefined> {
+  const listed = atlas().byId.get(id);
+  if (listed) return { ...listed, metroName: metroOf(listed).name };
+
+  // A place that has left the city file, where a member may still live.
   const [city] = await queryPrepared<CityRow & { metroName: string }>(
     db,
     `SELECT ${columnsOf(db, CityRow, 'city')}, metro.name AS "metroName"

@@ -55,26 +55,13 @@ function namesOf(city: CityRecord): CityName[] {
   ];
 }
 
-let byInitial: Map<string, CityName[]> | undefined;
-const sorted = new Set<CityName[]>();
+let sorted: CityName[] | undefined;
 
-/** Each letter's names are sorted when first asked for, which spreads the cost. */
-function namesUnder(initial: string): CityName[] {
-  if (!byInitial) {
-    byInitial = new Map(
-      [...ALPHABET, ...'0123456789'].map((letter) => [letter, []])
-    );
-    for (const city of atlas().cities) {
-      for (const name of namesOf(city))
-        byInitial.get(name.key.charAt(0))?.push(name);
-    }
-  }
-  const names = byInitial.get(initial) ?? [];
-  if (!sorted.has(names))
-    sorted.add(
-      names.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    );
-  return names;
+/** The first call takes a second, so a server makes it before it listens. */
+export function indexCityNames(): CityName[] {
+  return (sorted ??= atlas()
+    .cities.flatMap(namesOf)
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key))));
 }
 
 function countBefore(names: CityName[], key: string): number {
@@ -88,7 +75,7 @@ function countBefore(names: CityName[], key: string): number {
 }
 
 export function namesStartingWith(prefix: string): CityName[] {
-  const names = namesUnder(prefix.charAt(0));
+  const names = indexCityNames();
   return names.slice(
     countBefore(names, prefix),
     countBefore(names, `${prefix}~`)

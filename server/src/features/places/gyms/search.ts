@@ -7,7 +7,26 @@ import { atlas } from '../cities/atlas';
 import { degreeWidthAt } from '../geo';
 import { GYM_FIELDS } from '../present';
 import { searchWords } from '../spelling';
-import { namePattern, typoPatterns, wordPatterns } from './searchText';
+import {
+  containing,
+  namePattern,
+  typoPatterns,
+  wordPatterns,
+} from './searchText';
+
+type Test = [sql: string, patterns: string | string[]];
+
+const fitsAny = (patterns: string[]): Test => [
+  'gym.search_text LIKE ANY',
+  patterns,
+];
+
+// Only this test can use the index, which is on the lower case. Given lists of
+// patterns, PostgreSQL would scan it once for each of their combinations.
+const indexHas = (word: string): Test => [
+  'lower(gym.search_text) LIKE',
+  containing(word),
+];
 
 /** The place's own city, and each city that has a part within 30 km of it. */
 function areaOf(place: CityRow): number[] {
@@ -27,17 +46,15 @@ export async function searchGyms(
 ): Promise<Gym[]> {
   const words = searchWords(text);
 
-  function find(column: string, patternLists: string[][]): Promise<Gym[]> {
-    const tests = patternLists.map(
-      (_, at) => `AND ${column} LIKE ANY($${at + 8})`
-    );
+  function find(tests: Test[]): Promise<Gym[]> {
+    const conditions = tests.map(([sql], at) => `AND ${sql} ($${at + 8})`);
     const order = `
       gym.search_text LIKE $2 DESC, gym.member_count DESC, gym.city_id = $3 DESC,
       point((gym.lng - $4) * $5, gym.lat - $6) <-> point(0, 0) NULLS FIRST, gym.name, gym.id`;
     return queryPrepared<Gym>(
       db,
       `SELECT ${GYM_FIELDS}
-       FROM (SELECT * FROM gyms gym WHERE gym.city_id = ANY($1) ${tests.join(' ')}
+       FROM (SELECT * FROM gyms gym WHERE gym.city_id = ANY($1) ${conditions.join(' ')}
              ORDER BY ${order} LIMIT $7) gym
        JOIN cities city ON city.id = gym.city_id
        ORDER BY ${order}`,
@@ -49,19 +66,21 @@ export async function searchGyms(
         degreeWidthAt(place),
         place.lat,
         count,
-        ...patternLists,
+        ...tests.map(([, patterns]) => patterns),
       ]
     );
   }
 
   if (text && words.length === 0) {
     // Signs alone, which the search text leaves out.
-    return find("(gym.name || ' ' || gym.address)", [
-      [`%${text.replace(/[\\%_]/g, '\\$&')}%`],
-    ]);
+    const signs = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+    return find([["gym.name || ' ' || gym.address LIKE", signs]]);
   }
-  const gyms = await find('gym.search_text', words.map(wordPatterns));
+  const gyms = await find([
+    ...words.map(wordPatterns).map(fitsAny),
+    ...words.filter((word) => word.length > 1).map(indexHas),
+  ]);
   return gyms.length > 0
     ? gyms
-    : find('gym.search_text', words.flatMap(typoPatterns));
+    : find(words.flatMap(typoPatterns).map(fitsAny));
 }

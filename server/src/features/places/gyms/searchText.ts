@@ -48,7 +48,7 @@ export function searchTextOf(
   return ` ${[...terms].join(' ')} `;
 }
 
-function containing(word: string): string {
+export function containing(word: string): string {
   return word.length < INSIDE_MIN_LENGTH ? `% ${word}%` : `%${word}%`;
 }
 

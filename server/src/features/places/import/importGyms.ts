@@ -45,6 +45,8 @@ export async function importGyms(
     if (!dryRun && gyms.length > 0) {
       for (let at = 0; at < gyms.length; at += BATCH)
         await storeGyms(tx, gyms.slice(at, at + BATCH));
+      // Until a vacuum, every search would read the index's unsorted new entries.
+      await tx.query("SELECT gin_clean_pending_list('gyms_search_idx')");
       await tx.query('ANALYZE gyms');
     }
     return {
