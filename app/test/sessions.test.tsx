@@ -65,7 +65,7 @@ test('a late event or answer never replaces a newer version', async () => {
   fireEvent.press(screen.getByText('Leg day'));
   const answeredLate = jest.fn(() => sampleSession());
   phone.server.answers.getSession = answeredLate;
-  await act(async () => phone.chat.emit('changed', { lists: ['sessions'] }));
+  await act(async () => phone.chat.emit('changed', { lists: ['members'] }));
   await waitFor(() => expect(answeredLate).toHaveBeenCalled());
 
   expect(screen.getByText('Cancelled')).toBeOnTheScreen();

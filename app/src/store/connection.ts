@@ -6,6 +6,9 @@ import { services } from '../services';
 import { noteServerTime } from '../services/api/link';
 import { refreshLists } from './queries';
 
+/** How long a refresh waits for the socket, before it goes ahead without. */
+const SOCKET_WAIT_MS = 1500;
+
 interface ConnectionState {
   /** By the phone's own reckoning. */
   reachable: boolean;
@@ -30,20 +33,34 @@ export function watchNetwork(): () => void {
 /** Keeps the socket open and the lists fresh while a member is signed in. */
 export function stayConnected(): () => void {
   const { chat } = services();
-  const foreground = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
-    chat.open();
+  let waiting: ReturnType<typeof setTimeout> | undefined;
+
+  // Events sent while the socket was closed are gone.
+  function refreshAll(): void {
+    clearTimeout(waiting);
     void refreshLists(...LIST_NAMES);
+  }
+
+  // What is fetched before the socket opens has to be fetched again after.
+  function resume(): void {
+    if (useConnection.getState().socketOpen) return refreshAll();
+    clearTimeout(waiting);
+    waiting = setTimeout(refreshAll, SOCKET_WAIT_MS);
+    chat.open();
+  }
+
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') resume();
   });
   const stops = [
     () => foreground.remove(),
+    () => clearTimeout(waiting),
     () => chat.close(),
     chat.on('clock', ({ now }) => noteServerTime(now)),
     chat.on('changed', ({ lists }) => void refreshLists(...lists)),
     chat.onConnection((socketOpen) => {
       useConnection.setState({ socketOpen });
-      // Events sent while the socket was closed are gone.
-      if (socketOpen) void refreshLists(...LIST_NAMES);
+      if (socketOpen) refreshAll();
     }),
     useConnection.subscribe(({ reachable }, before) => {
       if (reachable === before.reachable) return;
@@ -52,7 +69,7 @@ export function stayConnected(): () => void {
       chat.open();
     }),
   ];
-  chat.open();
+  resume();
 
   return () => stops.forEach((stop) => stop());
 }

@@ -15,7 +15,8 @@ import {
 import { services } from '../services';
 import { accountStore } from './accountStore';
 import { useFromNow } from './clock';
-import { queryClient, refreshLists, usePagedQuery } from './queries';
+import { loadCardPage } from './discoverPages';
+import { refreshLists, usePagedQuery } from './queries';
 
 /** Longer than a call can take. */
 const SKIP_UNDER_WAY_MS = 60_000;
@@ -42,16 +43,7 @@ export function useCandidates(
 ): UseInfiniteQueryResult<Candidate[]> {
   const query = usePagedQuery({
     queryKey: ['discover', filters],
-    async fetchPage(cursor) {
-      const askedAt = Date.now();
-      const page = await services().api.discover({ ...filters, cursor });
-      // Only the last list is kept: an older one may hold someone since blocked.
-      queryClient.removeQueries({ queryKey: ['discover'], type: 'inactive' });
-      return {
-        ...page,
-        items: page.items.map((card) => ({ ...card, askedAt })),
-      };
-    },
+    fetchPage: (cursor, index) => loadCardPage(filters, cursor, index),
     keyOf: ({ id }) => id,
     saved: true,
   });

@@ -19,17 +19,16 @@ export interface MenuEntry extends Choice {
   onPress: () => unknown;
 }
 
-const useOverlays = create(() => ({
+const useOpenPrompt = create(() => ({
   prompt: null as Prompt | null,
-  openSheets: 0,
 }));
 
 export function usePrompt(): Prompt | null {
-  return useOverlays((state) => state.prompt);
+  return useOpenPrompt((state) => state.prompt);
 }
 
 export function dismissPrompt(): void {
-  useOverlays.getState().prompt?.answer();
+  useOpenPrompt.getState().prompt?.answer();
 }
 
 /** Gives the choice that was tapped, or nothing if the sheet was closed. */
@@ -39,10 +38,10 @@ export function ask<const Option extends Choice>(
   dismissPrompt();
   return new Promise((resolve) => {
     const answer = (position = -1): void => {
-      useOverlays.setState({ prompt: null });
+      useOpenPrompt.setState({ prompt: null });
       resolve(question.choices[position]);
     };
-    useOverlays.setState({ prompt: { ...question, answer } });
+    useOpenPrompt.setState({ prompt: { ...question, answer } });
   });
 }
 
@@ -71,18 +70,4 @@ export async function showMenu(
   choices: MenuEntry[]
 ): Promise<void> {
   await (await ask({ title, choices }))?.onPress();
-}
-
-/** Hides the screen from screen readers until the returned function is called. */
-export function coverScreen(): () => void {
-  const count = (step: number): void =>
-    useOverlays.setState(({ openSheets }) => ({
-      openSheets: openSheets + step,
-    }));
-  count(1);
-  return () => count(-1);
-}
-
-export function useScreenCovered(): boolean {
-  return useOverlays((state) => state.openSheets > 0);
 }

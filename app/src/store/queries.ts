@@ -31,7 +31,21 @@ export const queryClient = new QueryClient({
   },
 });
 
-export async function refreshLists(...lists: ListName[]): Promise<void> {
+/** An action's answer and its socket events come together, and name the same lists. */
+const GATHER_MS = 30;
+
+let gathering: { lists: ListName[]; done: Promise<void> } | undefined;
+
+export function refreshLists(...lists: ListName[]): Promise<void> {
+  gathering ??= { lists: [], done: refreshGathered() };
+  gathering.lists.push(...lists);
+  return gathering.done;
+}
+
+async function refreshGathered(): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, GATHER_MS));
+  const lists = [...new Set(gathering?.lists)];
+  gathering = undefined;
   await Promise.all(
     lists.map(async (list) => {
       // A first load still under way may have been answered before the change.
@@ -47,7 +61,7 @@ export async function refreshLists(...lists: ListName[]): Promise<void> {
 
 interface PagedOptions<Item> {
   queryKey: ListKey;
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  fetchPage: (cursor: string | undefined, index: number) => Promise<Page<Item>>;
   /** An item that moved between pages shows once. */
   keyOf: (item: Item) => string;
   saved?: boolean;
@@ -62,9 +76,11 @@ export function usePagedQuery<Item>({
 }: PagedOptions<Item>): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam }) =>
+      fetchPage(pageParam?.cursor, pageParam?.index ?? 0),
+    initialPageParam: null as { cursor: string; index: number } | null,
+    getNextPageParam: ({ nextCursor }, pages) =>
+      nextCursor ? { cursor: nextCursor, index: pages.length } : null,
     select: ({ pages }: InfiniteData<Page<Item>>) => [
       ...new Map(
         pages.flatMap((page) => page.items).map((item) => [keyOf(item), item])

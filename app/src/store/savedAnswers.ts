@@ -26,6 +26,7 @@ export async function openSavedAnswers(userId: string): Promise<() => void> {
       setItem: (key, value) => open && AsyncStorage.setItem(key, value),
     },
     serialize: (client) => JSON.stringify(trimmed(client)),
+    deserialize: (text) => asFresh(JSON.parse(text) as PersistedClient),
     throttleTime: 500,
   });
   const options = { queryClient, persister, buster: SHAPE };
@@ -51,7 +52,15 @@ export async function openSavedAnswers(userId: string): Promise<() => void> {
   };
 }
 
-/** The newest answers, each list's first page, and all marked to be fetched again. */
+/** No screen need ask for these as it opens, since `stayConnected` is about to. */
+function asFresh(client: PersistedClient): PersistedClient {
+  const fresh = { dataUpdatedAt: Date.now(), isInvalidated: false };
+  for (const { state } of client.clientState.queries)
+    Object.assign(state, fresh);
+  return client;
+}
+
+/** The newest answers, and of each list its first page. */
 function trimmed(client: PersistedClient): PersistedClient {
   const queries = [...client.clientState.queries]
     .sort(
@@ -68,7 +77,6 @@ function trimmed(client: PersistedClient): PersistedClient {
         status: 'success' as const,
         error: null,
         fetchFailureReason: null,
-        isInvalidated: true,
       },
     }));
   return { ...client, clientState: { mutations: [], queries } };

@@ -32,7 +32,8 @@ type DatedAgenda = Agenda & { asOf: number };
 
 const AGENDA = ['sessions', 'agenda'] as const;
 const LISTS = ['sessions', 'list'] as const;
-const sessionKey = (id: string): ListKey => ['sessions', 'one', id];
+/** Each change to a session arrives as its card, so only its partner can go out of date. */
+const sessionKey = (id: string): ListKey => ['members', 'session', id];
 
 export function useSessionList(
   when: 'upcoming' | 'past'

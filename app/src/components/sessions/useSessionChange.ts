@@ -14,7 +14,8 @@ export function useSessionChange<Args extends unknown[]>(
       if (changed) rememberSession(changed);
     } catch (error) {
       // The button was drawn from a session that has changed since.
-      if (isRefusal(error, 'invalid_state')) void refreshLists('sessions');
+      if (isRefusal(error, 'invalid_state'))
+        void refreshLists('sessions', 'members');
       throw error;
     }
   });

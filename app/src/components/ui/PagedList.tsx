@@ -10,7 +10,7 @@ import { PillButton } from './PillButton';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'extraData'
+  'getItemType' | 'extraData' | 'onViewableItemsChanged'
 > {
   /** From `usePagedQuery`. */
   query: UseInfiniteQueryResult<Item[]>;

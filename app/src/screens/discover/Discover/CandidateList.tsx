@@ -9,6 +9,7 @@ import {
   toDiscoverQuery,
   useChosenFilters,
 } from '../../../store/discoverFilters';
+import { noteCardsInView } from '../../../store/discoverPages';
 import { CandidateCard } from './CandidateCard';
 import { NoMatches } from './NoMatches';
 
@@ -38,6 +39,7 @@ export function CandidateList({ cityName, onConnect }: Props): ReactElement {
       query={query}
       gap="md"
       keyOf={({ id }) => id}
+      onViewableItemsChanged={noteCardsInView}
       renderItem={(member) => (
         <CandidateCard member={member} onSkip={skip} onConnect={onConnect} />
       )}
