@@ -44,7 +44,7 @@ test('every screen: a proposal', async ({ world, openApp }) => {
   const page = await openApp(pair.ben, TRAVELLING);
 
   await openTab(page, 'Schedule');
-  await audit('schedule-proposal', button(page, 'Confirm'));
+  await audit('schedule-proposal', shown(page, 'Nothing else planned'));
   await tick(page, /^Tomorrow/).click();
   await audit('schedule-day', button(page, 'Plan for this day'));
   await openChatWith(page, NAMES.buddy);

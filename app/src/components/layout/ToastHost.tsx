@@ -41,6 +41,7 @@ function ToastCard({ tone, title, text, action }: ToastContent): ReactElement {
           <PillButton
             kind="link"
             label={action.label}
+            style={styles.action}
             onPress={() => {
               hideToast();
               action.onPress();
@@ -92,6 +93,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 8px 24px ${palette.scrim}`,
   },
   toast: { alignSelf: 'stretch', paddingLeft: space.md },
-  words: { gap: 0 },
+  words: { rowGap: 0 },
+  action: { marginStart: -space.sm },
   banner: { position: 'absolute', left: 0, right: 0 },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
@@ -38,6 +38,17 @@ export function PagedList<Item>({
   const [pulling, setPulling] = useState(false);
   const loaded = query.data ?? [];
   const items = omit ? loaded.filter((item) => !omit(item)) : loaded;
+
+  // With all that was loaded left out, there is no end to scroll to.
+  const { fetchNextPage } = query;
+  const ranDry =
+    items.length === 0 &&
+    query.hasNextPage &&
+    !query.isFetching &&
+    !query.isError;
+  useEffect(() => {
+    if (ranDry) void fetchNextPage();
+  }, [ranDry, fetchNextPage, query.dataUpdatedAt]);
 
   async function refresh(): Promise<void> {
     setPulling(true);
