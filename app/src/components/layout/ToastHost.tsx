@@ -6,6 +6,7 @@ import { create } from 'zustand';
 
 import { hideToast, type ToastContent } from '../../services/toasts';
 import { useFrontBanner } from '../../store/banners';
+import { TOUCH_SIZE } from '../../theme';
 import { corners, palette, space } from '../../theme';
 import { NoticeBanner } from '../notices/NoticeBanner';
 import { AppText, Column, Icon, PillButton, RoundButton, Row } from '../ui';
@@ -94,6 +95,6 @@ const styles = StyleSheet.create({
   },
   toast: { alignSelf: 'stretch', paddingLeft: space.md },
   words: { rowGap: 0 },
-  action: { marginStart: -space.sm },
+  action: { minWidth: TOUCH_SIZE, paddingHorizontal: 0 },
   banner: { position: 'absolute', left: 0, right: 0 },
 });
