@@ -41,8 +41,11 @@ async function createFrom(
   return {
     url: withDatabaseName(DATABASE_URL, name),
     async drop() {
+      // After a Ctrl-C, a long query can outlive the client that sent it.
       await withClient(ADMIN_URL, (admin) =>
-        admin.query(`DROP DATABASE ${name}`)
+        admin
+          .query(`DROP DATABASE ${name}`)
+          .catch(() => admin.query(`DROP DATABASE ${name} WITH (FORCE)`))
       );
     },
   };
