@@ -17,12 +17,7 @@ export function feb(day: number, time: string) {
 
 type Extras = Partial<RouteInput<'proposeSession'>>;
 
-export function plannerOf(
-  world: World,
-  ana: Member,
-  ben: Member,
-  chatId: string
-) {
+function plannerOf(world: World, ana: Member, ben: Member, chatId: string) {
   const propose = (startAt: string, extras: Extras = {}) =>
     ana.api.proposeSession({
       id: randomUUID(),

@@ -1,13 +1,3 @@
-export {};
 export { InitialSchema } from './1799359601070-InitialSchema';
-export { RelayAttachments } from './1799360081937-RelayAttachments';
-export { AddInvites } from './1799360120490-AddInvites';
-export { AddAccountsAndSafety } from './1799360180594-AddAccountsAndSafety';
-export { Places } from './1799360192655-Places';
 export { CountGymMembers } from './1799360192940-CountGymMembers';
-export { Notices } from './1799360202923-Notices';
 export { IndexKinds } from './1799360307679-IndexKinds';
-export { AddReadMarks } from './1799360318380-AddReadMarks';
-export { PlanSessions } from './1799360327449-PlanSessions';
-export { IndexDiscover } from './1799360349163-IndexDiscover';
-export { IndexGymSearch } from './1799363400000-IndexGymSearch';
