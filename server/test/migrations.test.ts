@@ -10,3 +10,13 @@ test('the migrations build exactly what the entities describe', async () => {
     .log();
   expect(upQueries.map(({ query }) => query)).toEqual([]);
 });
+
+test('they also build the indexes that TypeORM leaves to hand-written SQL', async () => {
+  const { db } = world.ctx;
+  const declared = db.dataSource.entityMetadatas.flatMap(({ indices }) =>
+    indices.map(({ name }) => ({ name }))
+  );
+  expect(await db.query('SELECT indexname AS name FROM pg_indexes')).toEqual(
+    expect.arrayContaining(declared)
+  );
+});
