@@ -110,3 +110,25 @@ test('a past session with a former member can be reported, and not repeated', as
     .poll(() => world.ctx.db.countBy('reports', { targetId: pair.ben.id }))
     .toBe(1);
 });
+
+test('a session that I missed stops waiting for me, and can still be marked Done', async ({
+  world,
+  openApp,
+}) => {
+  const pair = await world.buddies();
+  await confirmed(pair);
+  await world.setClock('2027-02-02T09:00:00Z');
+  const page = await openApp(pair.ana);
+  await openTab(page, 'Schedule');
+  await expect(waitingForMe(page)).toBeVisible();
+  await button(page, 'I didn’t go').click();
+  await expect(waitingForMe(page)).toBeHidden();
+  await expect(
+    page.getByRole('tab', { name: 'Schedule', exact: true })
+  ).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await openSession(page);
+  await button(page, 'Mark Done').click();
+  await expect(shown(page, 'Marked Done').first()).toBeVisible();
+});

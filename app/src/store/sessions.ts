@@ -19,6 +19,7 @@ import { daysFrom } from '../utils/dates';
 import { serverNow, useFromNow } from './clock';
 import { useConnection } from './connection';
 import { useMe } from './me';
+import { useMissedSessions } from './missedSessions';
 import {
   type ListKey,
   queryClient,
@@ -65,6 +66,7 @@ export function useWaitingForMe(): Session[] {
     awaitingDone = [],
     thisWeek = [],
   } = useAgenda().data ?? {};
+  const missed = useMissedSessions(({ ids }) => ids);
   const agreed = thisWeek.filter(({ status }) => status === 'confirmed');
   const candidates = [
     ...new Map(
@@ -73,7 +75,7 @@ export function useWaitingForMe(): Session[] {
         one,
       ])
     ).values(),
-  ];
+  ].filter(({ id }) => !missed.includes(id));
 
   const waitingIds = useFromNow((now) =>
     candidates

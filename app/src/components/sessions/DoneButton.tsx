@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { noteMissed, useMissedSessions } from '../../store/missedSessions';
 import { discardQueued, queueDone, useQueuedDone } from '../../store/sendQueue';
 import { Column, FactLine, FieldProblem, PillButton, Row } from '../ui';
 
@@ -11,6 +12,7 @@ interface Props {
 
 export function DoneButton({ sessionId, allowed }: Props): ReactElement | null {
   const queued = useQueuedDone(sessionId);
+  const missed = useMissedSessions(({ ids }) => ids.includes(sessionId));
   if (queued?.refusal) {
     return (
       <Row>
@@ -34,11 +36,24 @@ export function DoneButton({ sessionId, allowed }: Props): ReactElement | null {
       />
     );
   }
-  return allowed ? (
-    <PillButton
-      icon="checkmark"
-      label="Mark Done"
-      onPress={() => queueDone(sessionId)}
-    />
-  ) : null;
+  if (!allowed) return null;
+
+  return (
+    <Row wrap>
+      {!missed && (
+        <PillButton
+          grow
+          kind="plain"
+          label="I didn’t go"
+          onPress={() => noteMissed(sessionId)}
+        />
+      )}
+      <PillButton
+        grow
+        icon="checkmark"
+        label="Mark Done"
+        onPress={() => queueDone(sessionId)}
+      />
+    </Row>
+  );
 }
