@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { type PhonePlatform, PLATFORMS } from '@repfellow/contract';
 
 import { DEMO_PASSWORD } from '../demo/logins';
 import { exportBundles } from '../launch/expo';
@@ -27,7 +28,12 @@ export function assertNothingFromDev(bundle: string): void {
   );
 }
 
-export async function checkPhoneBundles(folder: string): Promise<void> {
+/** Gives the bundle's path. */
+async function exportBundle(
+  platform: PhonePlatform,
+  folder: string,
+  flags: string[] = []
+): Promise<string> {
   // Hermes has no compiler for Linux on Arm.
   const bytecode =
     process.platform === 'linux' && process.arch === 'arm64'
@@ -35,32 +41,27 @@ export async function checkPhoneBundles(folder: string): Promise<void> {
       : [];
   await exportBundles(
     'app',
-    [
-      '--platform',
-      'ios',
-      '--platform',
-      'android',
-      '--source-maps',
-      '--output-dir',
-      folder,
-      ...bytecode,
-    ],
+    ['--platform', platform, '--output-dir', folder, ...bytecode, ...flags],
     { SERVER_URL: 'https://api.example.com' }
   );
 
   const { fileMetadata } = JSON.parse(
     readFileSync(path.join(folder, 'metadata.json'), 'utf8')
-  ) as { fileMetadata: Record<'ios' | 'android', { bundle: string }> };
-  for (const platform of ['ios', 'android'] as const) {
-    const bundle = path.join(folder, fileMetadata[platform].bundle);
-    const { size } = statSync(bundle);
-    assertNothingFromDev(bundle);
-    console.log(
-      `✓ The ${platform} bundle (${(size / 1e6).toFixed(2)} MB) holds nothing from dev/`
+  ) as { fileMetadata: Record<PhonePlatform, { bundle: string }> };
+  return path.join(folder, fileMetadata[platform].bundle);
+}
+
+export async function checkPhoneBundles(folder: string): Promise<void> {
+  for (const platform of PLATFORMS) {
+    assertNothingFromDev(
+      await exportBundle(platform, folder, ['--source-maps'])
     );
-    assert(
-      platform === 'ios' || size < MOST_ANDROID_BYTES,
-      'The Android bundle is over 7 MB.'
-    );
+    console.log(`✓ The ${platform} bundle holds nothing from dev/`);
   }
+
+  // Without a source map the bundle keeps its debug tables, so this is its larger form.
+  const { size } = statSync(await exportBundle('android', folder));
+  const verdict = `The Android bundle is ${(size / 1e6).toFixed(2)} MB, and may be 7`;
+  assert(size < MOST_ANDROID_BYTES, verdict);
+  console.log(`✓ ${verdict}`);
 }
