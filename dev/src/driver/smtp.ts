@@ -20,10 +20,13 @@ export async function startSmtp(): Promise<LocalSmtp> {
     disableReverseLookup: true,
     closeTimeout: 1,
     async onData(stream, { envelope }, answer) {
-      const { subject = '', text = '' } = await simpleParser(stream);
+      // A sender that is killed halfway has sent nothing.
+      const mail = await simpleParser(stream).catch(() => null);
+      if (!mail) return;
       if (smtp.mood === 'refusing') answer(new Error('Try again later'));
       if (smtp.mood !== 'accepting') return;
 
+      const { subject = '', text = '' } = mail;
       for (const { address } of envelope.rcptTo)
         await received.send({ to: address, subject, text });
       answer();
