@@ -54,16 +54,22 @@ async function createFrom(
 /** Copying a template is much quicker than loading the cities each time. */
 async function ensureTemplate(admin: pg.Client): Promise<string> {
   const name = `repfellow_template_${fingerprint(['server/src/db/migrations', 'server/data'])}`;
-  await admin.query('SELECT pg_advisory_lock(hashtext($1))', [name]);
+  await admin.query(`SELECT pg_advisory_lock(hashtext('repfellow_template'))`);
   const { rowCount } = await admin.query(
     'SELECT FROM pg_database WHERE datname = $1',
     [name]
   );
   if (rowCount) return name;
 
+  // Those of earlier schemas would otherwise pile up.
+  const { rows: outdated } = await admin.query<{ datname: string }>(
+    `SELECT datname FROM pg_database WHERE datname ~ '^repfellow_template_\\w+$' AND pg_get_userbyid(datdba) = current_user`
+  );
+  for (const { datname } of outdated)
+    await admin.query(`DROP DATABASE ${datname}`);
+
   // It gets its name last, so that an interrupted build is never copied.
   const draft = `${name}_draft`;
-  await admin.query(`DROP DATABASE IF EXISTS ${draft}`);
   const server = await startDevServer({
     databaseUrl: withDatabaseName(DATABASE_URL, draft),
   });
