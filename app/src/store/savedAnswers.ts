@@ -4,7 +4,9 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { InfiniteData } from '@tanstack/react-query';
 import {
   type PersistedClient,
+  type PersistQueryClientOptions,
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
@@ -14,29 +16,26 @@ import { queryClient } from './queries';
 const SHAPE = '1';
 /** Android reads at most 2 MB under one key. */
 const MOST_ANSWERS = 40;
+const SAVE_EVERY_MS = 500;
 
 /** Loads what this account last knew, and keeps saving it until the returned function is called. */
 export async function openSavedAnswers(userId: string): Promise<() => void> {
   let open = true;
-  const persister = createAsyncStoragePersister({
-    key: `${userId}:answers`,
-    // Writes are delayed, and one that lands late may hold another account's data.
-    storage: {
-      ...AsyncStorage,
-      setItem: (key, value) => open && AsyncStorage.setItem(key, value),
-    },
-    serialize: (client) => JSON.stringify(trimmed(client)),
-    deserialize: (text) => asFresh(JSON.parse(text) as PersistedClient),
-    throttleTime: 500,
-  });
-  const options = { queryClient, persister, buster: SHAPE };
-
-  // An unreadable copy has been removed by the time this rejects.
-  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(
-    () => undefined
-  );
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
+  const saving = (throttleTime: number): PersistQueryClientOptions => ({
+    queryClient,
+    buster: SHAPE,
+    maxAge: Infinity,
+    persister: createAsyncStoragePersister({
+      key: `${userId}:answers`,
+      // A delayed write that lands late may hold another account's data.
+      storage: {
+        ...AsyncStorage,
+        setItem: (key, value) => open && AsyncStorage.setItem(key, value),
+      },
+      serialize: (client) => JSON.stringify(trimmed(client)),
+      deserialize: (text) => asFresh(JSON.parse(text) as PersistedClient),
+      throttleTime,
+    }),
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) =>
         !!meta?.saved &&
@@ -44,10 +43,26 @@ export async function openSavedAnswers(userId: string): Promise<() => void> {
         !isRefusal(state.error, 'not_found'),
     },
   });
+  const delayed = saving(SAVE_EVERY_MS);
+
+  // An unreadable copy has been removed by the time this rejects.
+  await persistQueryClientRestore(delayed).catch(() => undefined);
+  const stops = [
+    persistQueryClientSubscribe(delayed),
+    // The member's own record decides which screen a restart opens on, so it can't lag.
+    queryClient.getQueryCache().subscribe((event) => {
+      if (
+        event.type === 'updated' &&
+        event.action.type === 'success' &&
+        event.query.queryKey[0] === 'me'
+      )
+        void persistQueryClientSave(saving(0));
+    }),
+  ];
 
   return () => {
     open = false;
-    unsubscribe();
+    stops.forEach((stop) => stop());
     queryClient.clear();
   };
 }
