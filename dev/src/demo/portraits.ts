@@ -57,7 +57,7 @@ export function drawPortrait(
     seed: name,
     size: 720,
     head: HAIR[gender],
-    face: ['smile', 'calm', 'driven', 'lovingGrin1'],
+    face: ['smile', 'calm'],
     facialHairProbability: gender === 'man' ? 30 : 0,
     accessories: ['glasses', 'glasses2', 'glasses4'],
     maskProbability: 0,

@@ -111,8 +111,6 @@ export async function playStory(
   await say(sam, 'Lena', 'Eight weeks, no excuses. See you there');
 
   await server.setClock(addMinutes(now, -40));
-  for (const name of ['Maya', 'Ade', 'Priya', 'Omar', 'Freya', 'Kenji', 'Kai'])
-    await cast(name).api.setReadyToday({ ready: true });
   await say(sam, 'Ade', 'How’s the knee?');
   await say(cast('Ade'), 'Ade', 'All better. Up for a run at six?');
   await ask(
@@ -139,5 +137,9 @@ export async function playStory(
   await say(sam, 'Maya', 'That last set moved well.');
   await say(cast('Maya'), 'Maya', 'Squats first thing tomorrow?');
   await propose(cast('Maya'), 'Maya', at(1, 7), { workoutType: 'Leg day' });
+
+  await server.setClock(now);
+  for (const name of ['Maya', 'Ade', 'Priya', 'Omar', 'Freya', 'Kenji', 'Kai'])
+    await cast(name).api.setReadyToday({ ready: true });
   await cast('Jonas').api.getMe();
 }
