@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { RouteInput } from '@repfellow/contract';
 
 import type { Member } from '../../dev/src/driver/fixtures';
-import { button, choice, openTab } from './test';
+import { button, choice, expect, openTab } from './test';
 
 /** The day after START, at 07:00 in London. */
 const TOMORROW_AT_7 = '2027-02-02T07:00:00.000Z';
@@ -53,6 +53,9 @@ export async function pickStart(page: Page, day: string, time: string) {
   const [hour, minute] = time.split(':');
   const sheet = page.getByRole('dialog');
   await choice(sheet, day).click();
+  // Each choice builds on the one before, as drawn.
+  await expect(choice(sheet, day)).toBeChecked();
   await sheet.getByLabel('Hour').selectOption({ label: hour });
+  await expect(sheet.getByLabel('Hour')).toHaveValue(String(Number(hour)));
   await sheet.getByLabel('Minute').selectOption({ label: minute });
 }
