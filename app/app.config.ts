@@ -39,7 +39,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

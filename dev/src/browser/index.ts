@@ -7,6 +7,9 @@ import { Workbench } from './workbench/Workbench';
 
 const WIDE_WINDOW = 760;
 
+// Otherwise the page behind the app, and its scroll bars, are white.
+document.documentElement.style.colorScheme = 'dark';
+
 // The workbench shows this same page in a frame as wide as a phone.
 if (window.innerWidth >= WIDE_WINDOW) {
   registerRootComponent(Workbench);
