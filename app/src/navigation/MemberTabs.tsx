@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: corners.xl,
   },
   tint: { flex: 1, backgroundColor: palette.glass },
-  label: { fontSize: 12, lineHeight: 16 },
+  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16 },
   badge: {
     top: -4,
     end: -12,
