@@ -1,12 +1,12 @@
-import type { City, Gym } from '@repfellow/contract';
+import type { City, Gym, Page } from '@repfellow/contract';
 import {
   keepPreviousData,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
 } from '@tanstack/react-query';
 
 import { services } from '../services';
+import { usePagedQuery } from './queries';
 
 // Each keystroke is a query of its own. The last answer stays up until the next comes.
 const AS_YOU_TYPE = {
@@ -19,18 +19,15 @@ function usePlaceSearch<Place extends City | Gym>(
   search: { kind: Place['kind']; q: string; cityId?: string },
   enabled = true
 ): UseInfiniteQueryResult<Place[]> {
-  return useInfiniteQuery({
+  return usePagedQuery({
     ...AS_YOU_TYPE,
     enabled,
     queryKey: ['places', search],
-    queryFn: ({ pageParam }) =>
-      services().api.searchPlaces({ ...search, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => {
-      const places = pages.flatMap((page) => page.items as Place[]);
-      return [...new Map(places.map((place) => [place.id, place])).values()];
-    },
+    fetchPage: (cursor) =>
+      services().api.searchPlaces({ ...search, cursor }) as Promise<
+        Page<Place>
+      >,
+    keyOf: ({ id }) => id,
   });
 }
 

@@ -1,6 +1,7 @@
 import { isRefusal, type ListName, type Page } from '@repfellow/contract';
 import {
   type InfiniteData,
+  type keepPreviousData,
   QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -65,6 +66,10 @@ interface PagedOptions<Item> {
   /** An item that moved between pages shows once. */
   keyOf: (item: Item) => string;
   saved?: boolean;
+  enabled?: boolean;
+  staleTime?: number;
+  gcTime?: number;
+  placeholderData?: typeof keepPreviousData;
 }
 
 /** A server list in pages, with its items as one array. */
@@ -73,8 +78,10 @@ export function usePagedQuery<Item>({
   fetchPage,
   keyOf,
   saved,
+  ...options
 }: PagedOptions<Item>): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
+    ...options,
     queryKey,
     queryFn: ({ pageParam }) =>
       fetchPage(pageParam?.cursor, pageParam?.index ?? 0),
