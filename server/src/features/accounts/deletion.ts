@@ -10,7 +10,7 @@ import { endCodesOf } from './codes';
 import { lockWithBuddies, windDown } from './departure';
 
 /** An empty row stays, as the "Former member" of other people's chats and sessions. */
-export function deleteAccount(ctx: MemberContext): Promise<void> {
+export function eraseAccount(ctx: MemberContext): Promise<void> {
   return transact(ctx, async (tx) => {
     const { id: userId, email } = await lockWithBuddies(tx, ctx.member.id);
     // First, so that nothing which the later steps send or store has the name.

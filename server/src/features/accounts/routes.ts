@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature';
-import { deleteAccount } from './deletion';
+import { eraseAccount } from './deletion';
 import { requestReset, verifyReset } from './reset';
 import { signIn } from './signIn';
 import { signOut } from './signOut';
@@ -16,7 +16,7 @@ export const accounts: Feature = {
     requestReset,
     verifyReset,
     signOut,
-    deleteAccount,
+    deleteAccount: eraseAccount,
   },
   jobs: [sweepLogins],
 };
