@@ -1,5 +1,8 @@
 import { type Page, Refusal } from '@repfellow/contract';
-import type { z } from 'zod';
+import { z } from 'zod';
+
+/** A time in a cursor. A `Date` can be earlier than PostgreSQL can hold. */
+export const cursorTime = z.coerce.date().min(0);
 
 export function writeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { MessageRow } from '../../db/entities';
 import { columnsOf, queryPrepared } from '../../db/prepared';
 import type { MemberContext } from '../../feature';
-import { readCursor, toPage } from '../../http/paging';
+import { cursorTime, readCursor, toPage } from '../../http/paging';
 import { contactsOf } from '../safety/visibility';
 import { chatNotFound, chatsOfSql } from './access';
 import { presentMessage } from './present';
@@ -25,7 +25,7 @@ interface SummaryRow extends MessageRow {
   partnerReadAt: Date | null;
 }
 
-const Position = z.tuple([z.boolean(), z.coerce.date().min(0), uuid]);
+const Position = z.tuple([z.boolean(), cursorTime, uuid]);
 
 /** In `condition`, $1 is the member and $2 the time; `values` follow from $3. */
 function findSummaries(

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { RequestRow, UserRow } from '../../db/entities';
 import { queryPrepared } from '../../db/prepared';
 import type { MemberContext } from '../../feature';
-import { readCursor, toPage } from '../../http/paging';
+import { cursorTime, readCursor, toPage } from '../../http/paging';
 import { presentPerson } from '../profiles/members';
 import { reachableSql } from '../safety/visibility';
 
@@ -22,7 +22,7 @@ const ENDS = {
   sent: { mine: 'r.from_id', other: 'r.to_id' },
 };
 
-const Position = z.tuple([z.coerce.date().min(0), uuid]);
+const Position = z.tuple([cursorTime, uuid]);
 
 type Row = Pick<RequestRow, 'note' | 'createdAt' | 'expiresAt'> &
   Pick<
